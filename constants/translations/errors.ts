@@ -1,0 +1,56 @@
+import { defineMessages } from "./defineMessages";
+
+export const errors = defineMessages({
+    en: {
+        required: "Fill this in",
+        invalid: "Check this value",
+        numberRequired: "Enter a number",
+        notNumber: "Enter a number, like {{example}}",
+        notInteger: "Enter a whole number",
+        atLeast: "Must be at least {{limit}}",
+        above: "Must be more than {{limit}}",
+        atMost: "Must be at most {{limit}}",
+        tooLong: "Use at most {{limit}} characters",
+        writeFailed: "Couldn’t save that. Nothing was changed. Check your free storage and try again.",
+        shareFailed: "Couldn’t share that. Try again.",
+        readFailed: { title: "Couldn’t load this", message: "Your data is still on this phone. Try again." },
+        database: {
+            title: "Couldn’t open your data",
+            message: "Nothing was changed. Check your free storage, then try again.",
+            newerVersion: "A newer version of Worthwhile saved it. Nothing was changed. Update the app to continue.",
+        },
+        crash: { title: "Something went wrong", message: "Everything you saved is safe. Try again." },
+        notFound: {
+            title: "Not found",
+            heading: "There’s nothing here",
+            message: "The link is out of date, or the item was deleted.",
+            action: "Go to Home",
+        },
+    },
+    zh: {
+        required: "请填写此项",
+        invalid: "请检查此项",
+        numberRequired: "请输入数字",
+        notNumber: "请输入数字，例如 {{example}}",
+        notInteger: "请输入整数",
+        atLeast: "不能小于 {{limit}}",
+        above: "必须大于 {{limit}}",
+        atMost: "不能大于 {{limit}}",
+        tooLong: "最多 {{limit}} 个字符",
+        writeFailed: "保存失败，数据没有改动。请检查剩余存储空间后重试。",
+        shareFailed: "分享失败，请重试。",
+        readFailed: { title: "加载失败", message: "你的数据仍在这部手机上，请重试。" },
+        database: {
+            title: "无法打开你的数据",
+            message: "数据没有改动。请检查剩余存储空间后重试。",
+            newerVersion: "这些数据由更新版本的 Worthwhile 保存，没有被改动。请更新应用后继续。",
+        },
+        crash: { title: "出了点问题", message: "已保存的内容都还在，请重试。" },
+        notFound: {
+            title: "未找到",
+            heading: "这里没有内容",
+            message: "链接已失效，或该内容已被删除。",
+            action: "回到首页",
+        },
+    },
+});

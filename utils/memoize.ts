@@ -1,0 +1,8 @@
+/** Caches the result of `compute` for each key. Entries are never evicted, so the set of keys must be small. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+    const cache = new Map<Key, Value>();
+    return (key) => {
+        if (!cache.has(key)) cache.set(key, compute(key));
+        return cache.get(key) as Value;
+    };
+}
