@@ -1,0 +1,4 @@
+import initialMigration from "./migrations/0000_initial_966424.sql";
+
+/** Append only: a released migration never changes. The length is the database format version. */
+export const MIGRATIONS: readonly string[] = [initialMigration];
