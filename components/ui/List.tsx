@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GUTTER, SPACING } from "@/constants/layout";
+
+/** The ItemSeparatorComponent of a list of cards. */
+export function CardGap(): ReactElement {
+    return <View style={styles.cardGap} />;
+}
+
+/** A virtualized list that fills a Screen or Sheet with `scrolls={false}`, and scrolls from edge to edge. */
+export function List<Item>(listProps: FlashListProps<Item>): ReactElement {
+    return (
+        <View style={styles.container}>
+            <FlashList
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                // The default keeps the first visible row in place, which would hide a row added above it.
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.content}
+                {...listProps}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, marginHorizontal: -GUTTER },
+    content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xl },
+    cardGap: { height: SPACING.sm },
+});

@@ -1,0 +1,67 @@
+import {
+    keepPreviousData,
+    type QueryKey,
+    useInfiniteQuery,
+    useQuery,
+    type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useMemo } from "react";
+
+import type { Page } from "@/api/database/queries";
+import type { Services } from "@/api/services";
+import { useServices } from "@/contexts/services";
+
+const PAGE_SIZE = 40;
+
+interface ReadOptions {
+    enabled?: boolean;
+    /** Shows the result of the previous key while a new one loads, so that a filter or period change does not flash. */
+    keepsPreviousData?: boolean;
+}
+
+/** Runs an `api/` query. A screen that is covered by another defers its refetch until it is shown again. */
+export function useRead<Data>(
+    queryKey: QueryKey,
+    readData: (services: Services) => Promise<Data>,
+    { enabled, keepsPreviousData }: ReadOptions = {},
+): UseQueryResult<Data> {
+    const services = useServices();
+    return useQuery({
+        queryKey,
+        queryFn: () => readData(services),
+        subscribed: useIsFocused(),
+        placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+        enabled,
+    });
+}
+
+export interface PagedQuery<Row> {
+    data: Row[] | undefined;
+    isError: boolean;
+    refetch: () => unknown;
+    loadNextPage: () => void;
+}
+
+/** Runs an `api/` query one page at a time, and returns the rows loaded so far. */
+export function usePagedRead<Row>(
+    queryKey: QueryKey,
+    readPage: (services: Services, page: Page) => Promise<Row[]>,
+): PagedQuery<Row> {
+    const services = useServices();
+    const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+        queryKey,
+        queryFn: ({ pageParam }) => readPage(services, { offset: pageParam, limit: PAGE_SIZE }),
+        initialPageParam: 0,
+        getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined),
+        subscribed: useIsFocused(),
+        placeholderData: keepPreviousData,
+    });
+    const rows = useMemo(() => data?.pages.flat(), [data]);
+
+    function loadNextPage(): void {
+        if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    }
+
+    return { data: rows, isError, refetch, loadNextPage };
+}
