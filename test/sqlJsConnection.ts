@@ -1,0 +1,32 @@
+import initSqlJs, { type Database } from "sql.js";
+
+import type { SqlConnection, SqlValue } from "@/api/database/connection";
+
+const sqlJsModule = initSqlJs();
+
+/** Real SQLite in memory. Closing it keeps the data, as closing a file does. */
+export class SqlJsConnection implements SqlConnection {
+    /** While set, each statement that matches fails as it would on a full disk. */
+    failingStatements: RegExp | undefined;
+
+    constructor(readonly sqlite: Database) {}
+
+    async execute(sql: string, parameters: SqlValue[] = []) {
+        if (this.failingStatements?.test(sql)) throw new Error("database or disk is full");
+        const statement = this.sqlite.prepare(sql, parameters);
+        try {
+            const rows: SqlValue[][] = [];
+            while (statement.step()) rows.push(statement.get() as SqlValue[]);
+            return rows;
+        } finally {
+            statement.free();
+        }
+    }
+
+    async close() {}
+}
+
+export async function openSqlJsConnection(fileBytes?: Uint8Array) {
+    const sqlJs = await sqlJsModule;
+    return new SqlJsConnection(new sqlJs.Database(fileBytes));
+}
