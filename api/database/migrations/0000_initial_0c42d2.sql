@@ -1,3 +1,23 @@
+CREATE TABLE `break_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`exercise` text NOT NULL,
+	`at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `break_logs_at` ON `break_logs` (`at`);--> statement-breakpoint
+CREATE TABLE `break_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`enabled` integer NOT NULL,
+	`intervalMin` integer NOT NULL,
+	`fromTime` text NOT NULL,
+	`toTime` text NOT NULL,
+	`weekdays` text NOT NULL,
+	`pausedUntil` text,
+	`snooze` text,
+	`nextExercise` text NOT NULL,
+	`rotatedAt` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `delayed_messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recipientLabel` text NOT NULL,
@@ -12,6 +32,20 @@ CREATE TABLE `delayed_messages` (
 --> statement-breakpoint
 CREATE INDEX `delayed_messages_state_due_at` ON `delayed_messages` (`state`,`dueAt`);--> statement-breakpoint
 CREATE INDEX `delayed_messages_closed_at` ON `delayed_messages` (`closedAt`);--> statement-breakpoint
+CREATE TABLE `frogs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`period` text NOT NULL,
+	`periodKey` text NOT NULL,
+	`slot` integer NOT NULL,
+	`text` text NOT NULL,
+	`eventId` text,
+	`occurrenceKey` text,
+	`done` integer NOT NULL,
+	CONSTRAINT "frogs_slot_range" CHECK("frogs"."slot" between 1 and 3)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `frogs_period_slot` ON `frogs` (`period`,`periodKey`,`slot`);--> statement-breakpoint
+CREATE INDEX `frogs_event_id` ON `frogs` (`eventId`);--> statement-breakpoint
 CREATE TABLE `handover_checklists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
@@ -47,6 +81,25 @@ CREATE TABLE `phrase_templates` (
 --> statement-breakpoint
 CREATE INDEX `phrase_templates_created_at` ON `phrase_templates` (`createdAt`);--> statement-breakpoint
 CREATE INDEX `phrase_templates_category_created_at` ON `phrase_templates` (`category`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `pomodoro_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`start` text NOT NULL,
+	`plannedMin` integer NOT NULL,
+	`actualMin` real NOT NULL,
+	`distractions` integer NOT NULL,
+	`state` text NOT NULL,
+	`endsAt` text,
+	`remainingMs` integer,
+	`breakMin` integer NOT NULL,
+	`longBreak` integer NOT NULL,
+	`title` text NOT NULL,
+	`frogId` text,
+	`eventId` text,
+	`occurrenceKey` text
+);
+--> statement-breakpoint
+CREATE INDEX `pomodoro_sessions_start` ON `pomodoro_sessions` (`start`);--> statement-breakpoint
+CREATE INDEX `pomodoro_sessions_active` ON `pomodoro_sessions` (`start`) WHERE state in ('running', 'paused');--> statement-breakpoint
 CREATE TABLE `salary_presets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
