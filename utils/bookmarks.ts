@@ -1,0 +1,59 @@
+import isURL from "validator/lib/isURL";
+import * as z from "zod";
+
+import { idSchema, instantSchema, longTextSchema, reportIssue, titleSchema } from "./fieldSchemas";
+
+export const BOOKMARK_CATEGORIES = [
+    "excelTips",
+    "communicationSkills",
+    "industryKnowledge",
+    "programming",
+    "projectManagement",
+    "designTools",
+    "marketing",
+    "dataAnalysis",
+] as const;
+
+export type BookmarkCategory = (typeof BOOKMARK_CATEGORIES)[number];
+
+const URL_OPTIONS = { protocols: ["http", "https"], allow_underscores: true, validate_length: false };
+const WEB_SCHEME = /^https?:\/\//i;
+
+/** Adds https to an address that starts with a domain name. Returns null for empty `text`. */
+function normalizeUrl(text: string | null): string | null {
+    if (!text) return null;
+    // Android matches a scheme case-sensitively.
+    if (WEB_SCHEME.test(text)) return text.replace(WEB_SCHEME, (scheme) => scheme.toLowerCase());
+    // Without disallow_auth, "mailto:team@example.com" would pass as a user name, a password and a host.
+    return isURL(`https://${text}`, { ...URL_OPTIONS, disallow_auth: true }) ? `https://${text}` : text;
+}
+
+/** Accepts a host without a top-level domain, as in the intranet address "http://wiki/onboarding". */
+function isWebUrl(url: string): boolean {
+    return WEB_SCHEME.test(url) && isURL(url, { ...URL_OPTIONS, require_tld: false });
+}
+
+const urlSchema = longTextSchema
+    .trim()
+    .nullable()
+    .transform(normalizeUrl)
+    .refine((url) => url === null || isWebUrl(url), reportIssue("learning.invalidUrl"));
+
+export const bookmarkSchema = z
+    .object({
+        id: idSchema,
+        title: titleSchema,
+        url: urlSchema,
+        category: z.enum(BOOKMARK_CATEGORIES),
+        notes: longTextSchema,
+        done: z.boolean(),
+        doneAt: instantSchema.nullable(),
+    })
+    .refine(({ done, doneAt }) => done === (doneAt !== null), { path: ["doneAt"] });
+
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+
+export interface LearningProgress {
+    doneCount: number;
+    totalCount: number;
+}
