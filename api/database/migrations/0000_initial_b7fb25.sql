@@ -1,3 +1,25 @@
+CREATE TABLE `achievements` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`tags` text NOT NULL,
+	`detail` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `achievements_date` ON `achievements` (`date`);--> statement-breakpoint
+CREATE TABLE `bookmarks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`url` text,
+	`category` text NOT NULL,
+	`notes` text NOT NULL,
+	`done` integer NOT NULL,
+	`doneAt` text,
+	CONSTRAINT "bookmarks_done_matches_done_at" CHECK("bookmarks"."done" = ("bookmarks"."doneAt" is not null))
+);
+--> statement-breakpoint
+CREATE INDEX `bookmarks_category_done` ON `bookmarks` (`category`,`done`);--> statement-breakpoint
+CREATE INDEX `bookmarks_done_at` ON `bookmarks` (`doneAt`);--> statement-breakpoint
 CREATE TABLE `break_logs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`exercise` text NOT NULL,
