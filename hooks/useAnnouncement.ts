@@ -1,0 +1,7 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Makes a screen reader speak `message` on mount and each time it changes. */
+export function useAnnouncement(message: string): void {
+    useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+}
