@@ -40,6 +40,13 @@ CREATE TABLE `break_settings` (
 	`rotatedAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `breathing_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`pattern` text NOT NULL,
+	`at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `breathing_logs_at` ON `breathing_logs` (`at`);--> statement-breakpoint
 CREATE TABLE `delayed_messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recipientLabel` text NOT NULL,
