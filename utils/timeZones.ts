@@ -1,0 +1,82 @@
+import { DAY_MS, SECOND_MS } from "@/constants/time";
+
+import { memoize } from "./memoize";
+
+// An instant is milliseconds since the epoch. A wall time is a clock reading in the same unit: Date.UTC of its fields.
+
+/** Offsets are cached per interval of this length, which is assumed to contain at most one transition. */
+const INTERVAL_MS = 7 * DAY_MS;
+
+interface OffsetInterval {
+    offsetBefore: number;
+    transition: number;
+    offsetAfter: number;
+}
+
+const getWallTimeFormat = memoize(
+    (timeZone: string) =>
+        new Intl.DateTimeFormat("en-US", {
+            timeZone,
+            hourCycle: "h23",
+            year: "numeric",
+            month: "numeric",
+            day: "numeric",
+            hour: "numeric",
+            minute: "numeric",
+            second: "numeric",
+        }),
+);
+
+function readZoneOffset(instant: number, timeZone: string): number {
+    const parts = getWallTimeFormat(timeZone).formatToParts(instant);
+    const getField = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
+    const date = Date.UTC(getField("year"), getField("month") - 1, getField("day"));
+    return date + Date.UTC(1970, 0, 1, getField("hour"), getField("minute"), getField("second")) - instant;
+}
+
+// Each Intl call on Hermes crosses into Java or Objective-C, so a zone is read once per interval, not per occurrence.
+const getIntervalCache = memoize((timeZone: string) => {
+    const getBoundaryOffset = memoize((index: number) => readZoneOffset(index * INTERVAL_MS, timeZone));
+    return memoize((index: number): OffsetInterval => {
+        const offsetBefore = getBoundaryOffset(index);
+        const offsetAfter = getBoundaryOffset(index + 1);
+        let low = index * INTERVAL_MS;
+        let high = low + INTERVAL_MS;
+        while (offsetBefore !== offsetAfter && high - low > SECOND_MS) {
+            const middle = Math.floor((low + high) / 2 / SECOND_MS) * SECOND_MS;
+            if (readZoneOffset(middle, timeZone) === offsetBefore) low = middle;
+            else high = middle;
+        }
+        return { offsetBefore, transition: high, offsetAfter };
+    });
+});
+
+/** Returns true if the device knows the IANA zone `timeZone`. */
+export function isValidTimeZone(timeZone: string): boolean {
+    try {
+        getWallTimeFormat(timeZone);
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/** Returns the milliseconds by which `timeZone` is ahead of UTC at `instant`. */
+export function getZoneOffset(instant: number, timeZone: string): number {
+    if (timeZone === "UTC") return 0;
+    const interval = getIntervalCache(timeZone)(Math.floor(instant / INTERVAL_MS));
+    return instant < interval.transition ? interval.offsetBefore : interval.offsetAfter;
+}
+
+export function toWallTime(instant: number, timeZone: string): number {
+    return instant + getZoneOffset(instant, timeZone);
+}
+
+/** As in RFC 5545, a skipped or repeated `wallTime` is read with the offset before the transition. */
+export function toInstant(wallTime: number, timeZone: string): number {
+    const offsetBefore = getZoneOffset(wallTime - DAY_MS, timeZone);
+    const offsetAfter = getZoneOffset(wallTime - offsetBefore, timeZone);
+    if (offsetAfter === offsetBefore) return wallTime - offsetBefore;
+    const isSkipped = getZoneOffset(wallTime - offsetAfter, timeZone) !== offsetAfter;
+    return wallTime - (isSkipped ? offsetBefore : offsetAfter);
+}
