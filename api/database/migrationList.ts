@@ -1,4 +1,4 @@
-import initialMigration from "./migrations/0000_initial_52ba75.sql";
+import initialMigration from "./migrations/0000_initial_848d22.sql";
 
 /** Append only: a released migration never changes. The length is the database format version. */
 export const MIGRATIONS: readonly string[] = [initialMigration];

@@ -61,6 +61,49 @@ CREATE TABLE `delayed_messages` (
 --> statement-breakpoint
 CREATE INDEX `delayed_messages_state_due_at` ON `delayed_messages` (`state`,`dueAt`);--> statement-breakpoint
 CREATE INDEX `delayed_messages_closed_at` ON `delayed_messages` (`closedAt`);--> statement-breakpoint
+CREATE TABLE `event_snoozes` (
+	`eventId` text NOT NULL,
+	`occurrenceKey` text,
+	`fireAt` text NOT NULL,
+	FOREIGN KEY (`eventId`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`category` text NOT NULL,
+	`priority` text NOT NULL,
+	`allDay` integer NOT NULL,
+	`start` text NOT NULL,
+	`end` text NOT NULL,
+	`timeZone` text NOT NULL,
+	`reminderMin` integer,
+	`sound` integer NOT NULL,
+	`vibrate` integer NOT NULL,
+	`notes` text NOT NULL,
+	`completed` integer NOT NULL,
+	`recurrenceRule` text,
+	`uid` text,
+	`seriesId` text,
+	`recurrenceId` text,
+	`durationClass` integer NOT NULL,
+	`lastStart` text,
+	`remindAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `events_start` ON `events` (`durationClass`,`start`) WHERE "lastStart" is null;--> statement-breakpoint
+CREATE INDEX `events_last_start` ON `events` (`durationClass`,`lastStart`) WHERE "lastStart" is not null;--> statement-breakpoint
+CREATE INDEX `events_remind_at` ON `events` (`allDay`,`remindAt`) WHERE "remindAt" is not null;--> statement-breakpoint
+CREATE INDEX `events_override` ON `events` (`seriesId`,`recurrenceId`) WHERE "seriesId" is not null;--> statement-breakpoint
+CREATE INDEX `events_uid` ON `events` (`uid`) WHERE "uid" is not null;--> statement-breakpoint
+CREATE TABLE `occurrence_statuses` (
+	`eventId` text NOT NULL,
+	`occurrenceKey` text NOT NULL,
+	`status` text NOT NULL,
+	PRIMARY KEY(`eventId`, `occurrenceKey`),
+	FOREIGN KEY (`eventId`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `frogs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`period` text NOT NULL,
