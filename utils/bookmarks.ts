@@ -48,6 +48,7 @@ export const bookmarkSchema = z
         notes: longTextSchema,
         done: z.boolean(),
         doneAt: instantSchema.nullable(),
+        createdAt: instantSchema,
     })
     .refine(({ done, doneAt }) => done === (doneAt !== null), { path: ["doneAt"] });
 

@@ -11,6 +11,7 @@ export function buildBookmark(overrides: Partial<Bookmark> = {}): Bookmark {
         notes: "",
         done: Boolean(overrides.doneAt),
         doneAt: null,
+        createdAt: "2027-01-04T09:00:00.000Z",
         ...overrides,
     };
 }
