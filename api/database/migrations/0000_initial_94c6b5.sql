@@ -15,11 +15,13 @@ CREATE TABLE `bookmarks` (
 	`notes` text NOT NULL,
 	`done` integer NOT NULL,
 	`doneAt` text,
+	`createdAt` text NOT NULL,
 	CONSTRAINT "bookmarks_done_matches_done_at" CHECK("bookmarks"."done" = ("bookmarks"."doneAt" is not null))
 );
 --> statement-breakpoint
 CREATE INDEX `bookmarks_category_done` ON `bookmarks` (`category`,`done`);--> statement-breakpoint
 CREATE INDEX `bookmarks_done_at` ON `bookmarks` (`doneAt`);--> statement-breakpoint
+CREATE INDEX `bookmarks_created_at` ON `bookmarks` (`createdAt`);--> statement-breakpoint
 CREATE TABLE `break_logs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`exercise` text NOT NULL,
