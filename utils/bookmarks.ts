@@ -14,7 +14,15 @@ export const BOOKMARK_CATEGORIES = [
     "dataAnalysis",
 ] as const;
 
+export const BOOKMARK_STATUSES = ["open", "done"] as const;
+
 export type BookmarkCategory = (typeof BOOKMARK_CATEGORIES)[number];
+
+/** A null condition matches every bookmark. */
+export interface BookmarkFilter {
+    category: BookmarkCategory | null;
+    status: (typeof BOOKMARK_STATUSES)[number] | null;
+}
 
 const URL_OPTIONS = { protocols: ["http", "https"], allow_underscores: true, validate_length: false };
 const WEB_SCHEME = /^https?:\/\//i;
@@ -57,4 +65,27 @@ export type Bookmark = z.infer<typeof bookmarkSchema>;
 export interface LearningProgress {
     doneCount: number;
     totalCount: number;
+}
+
+export interface CategoryProgress extends LearningProgress {
+    category: BookmarkCategory;
+}
+
+/** Returns null if there is no bookmark. */
+export function calculateLearningRate({ doneCount, totalCount }: LearningProgress): number | null {
+    return totalCount === 0 ? null : doneCount / totalCount;
+}
+
+/** Returns `url` without its scheme, a leading "www." and a trailing slash. */
+export function shortenUrl(url: string): string {
+    return url.replace(WEB_SCHEME, "").replace(/^www\.|\/$/g, "");
+}
+
+/** Clears each condition of `filter` that would hide `bookmark`. */
+export function widenFilter({ category, status }: BookmarkFilter, bookmark: Bookmark): BookmarkFilter {
+    const bookmarkStatus = bookmark.done ? "done" : "open";
+    return {
+        category: category === bookmark.category ? category : null,
+        status: status === bookmarkStatus ? status : null,
+    };
 }

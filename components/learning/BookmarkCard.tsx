@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { Row } from "@/components/ui/Flex";
+import { TaskTitle } from "@/components/ui/TaskTitle";
+import { Touchable } from "@/components/ui/Touchable";
+import { useSetBookmarkDone } from "@/hooks/useBookmarks";
+import { type Bookmark, shortenUrl } from "@/utils/bookmarks";
+
+import { OpenLinkButton } from "./OpenLinkButton";
+
+interface BookmarkCardProps {
+    bookmark: Bookmark;
+    onEdit: (bookmark: Bookmark) => void;
+}
+
+export function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElement {
+    const { t } = useTranslation();
+    const setBookmarkDone = useSetBookmarkDone();
+    const { id, title, url } = bookmark;
+    const categoryLabel = t(`learning.categories.${bookmark.category}`);
+    const caption = url ? `${categoryLabel} · ${shortenUrl(url)}` : categoryLabel;
+    return (
+        <Card>
+            <Row gap="md">
+                <Checkbox
+                    label={title}
+                    isChecked={bookmark.done}
+                    onChange={(done) => setBookmarkDone.mutate({ id, done })}
+                />
+                <Touchable
+                    aria-label={title}
+                    accessibilityHint={caption}
+                    onPress={() => onEdit(bookmark)}
+                    style={styles.content}>
+                    <TaskTitle isDone={bookmark.done} numberOfLines={2}>
+                        {title}
+                    </TaskTitle>
+                    <AppText variant="caption" numberOfLines={1}>
+                        {caption}
+                    </AppText>
+                </Touchable>
+                <OpenLinkButton bookmark={bookmark} />
+            </Row>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+});
