@@ -1,7 +1,17 @@
-import { and, eq, gte, lt } from "drizzle-orm";
+import { and, desc, eq, gte, lt, sql, type SQL } from "drizzle-orm";
 
-import { type Achievement, achievementSchema } from "@/utils/achievements";
+import {
+    type Achievement,
+    achievementSchema,
+    type AchievementTag,
+    MILESTONES,
+    type ReachedMilestone,
+    type TimelineEntry,
+} from "@/utils/achievements";
+import { type DateRange, getDayKey } from "@/utils/periods";
 
+import type { Executor } from "./database/database";
+import type { Page } from "./database/queries";
 import { achievements } from "./database/schema/achievements";
 import type { Services } from "./services";
 
@@ -12,13 +22,53 @@ export interface CompletedFrog {
     date: string;
 }
 
+/** Matches the achievements dated in `range`, whose bounds are the first instants of local days. */
+export function isAchievedInRange(range: DateRange): SQL | undefined {
+    return and(gte(achievements.date, getDayKey(range.start)), lt(achievements.date, getDayKey(range.end)));
+}
+
+/** Achievements with the same date count in creation order. */
+export async function selectReachedMilestones(db: Executor): Promise<ReachedMilestone[]> {
+    const earliestAchievements = await db
+        .select({ id: achievements.id, title: achievements.title, date: achievements.date })
+        .from(achievements)
+        .orderBy(achievements.date, sql`rowid`)
+        .limit(Math.max(...MILESTONES));
+    return MILESTONES.flatMap((milestone) => {
+        const achievement = earliestAchievements[milestone - 1];
+        return achievement ? [{ ...achievement, milestone }] : [];
+    });
+}
+
+/** Returns one page of the achievements that have `tag`, or of all if it is null, newest first. */
+export function listTimelineEntries(
+    { database }: Services,
+    tag: AchievementTag | null,
+    page: Page,
+): Promise<TimelineEntry[]> {
+    return database.read(async (db) => {
+        const milestones = await selectReachedMilestones(db);
+        const rows = await db
+            .select()
+            .from(achievements)
+            .where(tag ? sql`${tag} in (select value from json_each(${achievements.tags}))` : undefined)
+            .orderBy(desc(achievements.date), desc(sql`rowid`))
+            .limit(page.limit)
+            .offset(page.offset);
+        return rows.map((achievement) => ({
+            achievement,
+            milestone: milestones.find(({ id }) => id === achievement.id)?.milestone,
+        }));
+    });
+}
+
 export async function getAchievement({ database }: Services, id: string): Promise<Achievement | null> {
     return (await database.read((db) => db.select().from(achievements).where(eq(achievements.id, id)).get())) ?? null;
 }
 
-export function countYearAchievements({ database }: Services, year: number): Promise<number> {
-    const isInYear = and(gte(achievements.date, `${year}-01-01`), lt(achievements.date, `${year + 1}-01-01`));
-    return database.read((db) => db.$count(achievements, isInYear));
+/** Counts the achievements dated in `range`, or all of them. */
+export function countAchievements({ database }: Services, range?: DateRange): Promise<number> {
+    return database.read((db) => db.$count(achievements, range && isAchievedInRange(range)));
 }
 
 /** Inserts the achievement, or replaces the one with the same id. */

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { dayKeySchema, idSchema, longTextSchema, titleSchema } from "./fieldSchemas";
+import { getPeriodKey, parseDayKey } from "./periods";
 
 export const ACHIEVEMENT_TAGS = [
     "skillImprovement",
@@ -26,6 +27,15 @@ export const achievementSchema = z.object({
 
 export type Achievement = z.infer<typeof achievementSchema>;
 
+export interface TimelineEntry {
+    achievement: Achievement;
+    milestone: Milestone | undefined;
+}
+
+export interface ReachedMilestone extends Pick<Achievement, "id" | "title" | "date"> {
+    milestone: Milestone;
+}
+
 /** Returns undefined once `achievementCount` has reached the last milestone. */
 export function getNextMilestone(achievementCount: number): Milestone | undefined {
     return MILESTONES.find((milestone) => milestone > achievementCount);
@@ -35,4 +45,10 @@ export function getNextMilestone(achievementCount: number): Milestone | undefine
 export function toggleTag(tags: AchievementTag[], toggledTag: AchievementTag): AchievementTag[] {
     if (tags.includes(toggledTag)) return tags.filter((tag) => tag !== toggledTag);
     return ACHIEVEMENT_TAGS.filter((tag) => tag === toggledTag || tags.includes(tag));
+}
+
+export function startsMonth(entry: TimelineEntry, precedingEntry: TimelineEntry | undefined): boolean {
+    const getMonthKey = ({ achievement }: TimelineEntry): string =>
+        getPeriodKey("month", parseDayKey(achievement.date));
+    return !precedingEntry || getMonthKey(precedingEntry) !== getMonthKey(entry);
 }

@@ -16,8 +16,8 @@ export const achievements = defineMessages({
             innovation: "Innovation",
             problemSolving: "Problem solving",
         },
-        count_one: "{{count}} achievement",
-        count_other: "{{count}} achievements",
+        unit_one: "achievement",
+        unit_other: "achievements",
         milestones: {
             1: "1st achievement",
             5: "5th achievement",
@@ -26,8 +26,8 @@ export const achievements = defineMessages({
             50: "50th achievement",
             100: "100th achievement",
         },
-        nextMilestone: "{{remaining}} more to your {{milestone}}",
-        allMilestones: "Every milestone reached",
+        nextMilestone: "{{remaining}} more to reach {{milestone}}",
+        allMilestones: "every milestone reached",
         empty: {
             title: "No achievements yet",
             message: "Note your wins as they happen, and your next review writes itself.",
@@ -57,7 +57,6 @@ export const achievements = defineMessages({
             learningTotal: "Learning completed: {{total}}",
             untagged: "Other achievements",
             learning: "Learning completed",
-            entry: "- {{title}} ({{note}})",
         },
     },
     zh: {
@@ -75,7 +74,7 @@ export const achievements = defineMessages({
             innovation: "创新",
             problemSolving: "解决问题",
         },
-        count_other: "{{count}} 项成就",
+        unit_other: "项成就",
         milestones: {
             1: "第 1 项成就",
             5: "第 5 项成就",
@@ -84,7 +83,7 @@ export const achievements = defineMessages({
             50: "第 50 项成就",
             100: "第 100 项成就",
         },
-        nextMilestone: "距离{{milestone}}还差 {{remaining}} 项",
+        nextMilestone: "距离 {{milestone}} 项里程碑还差 {{remaining}} 项",
         allMilestones: "已达成全部里程碑",
         empty: { title: "还没有成就", message: "随手记下每一次进步，写述职时就不用发愁。" },
         noMatches: { title: "这个标签下还没有成就", message: "换个标签看看，或添加一项成就。" },
@@ -107,7 +106,6 @@ export const achievements = defineMessages({
             learningTotal: "完成学习：{{total}} 项",
             untagged: "其他成就",
             learning: "完成的学习",
-            entry: "- {{title}}（{{note}}）",
         },
     },
 });

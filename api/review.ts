@@ -1,0 +1,29 @@
+import { sql } from "drizzle-orm";
+
+import { getReviewRange, type Review, type ReviewDays } from "@/utils/review";
+
+import { isAchievedInRange } from "./achievements";
+import { isInRange } from "./database/queries";
+import { achievements } from "./database/schema/achievements";
+import { bookmarks } from "./database/schema/bookmarks";
+import type { Services } from "./services";
+import { selectFocusMinutes } from "./statistics/focus";
+
+/** Returns the records of `days`, oldest first. */
+export function getReview({ database }: Services, days: ReviewDays): Promise<Review> {
+    const range = getReviewRange(days);
+    return database.read(async (db) => ({
+        ...days,
+        achievements: await db
+            .select()
+            .from(achievements)
+            .where(isAchievedInRange(range))
+            .orderBy(achievements.date, sql`rowid`),
+        focusMin: await selectFocusMinutes(db, range),
+        learnedBookmarks: await db
+            .select({ title: bookmarks.title, category: bookmarks.category })
+            .from(bookmarks)
+            .where(isInRange(bookmarks.doneAt, range))
+            .orderBy(bookmarks.doneAt),
+    }));
+}

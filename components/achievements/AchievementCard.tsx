@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { InlineLegend } from "@/components/charts/InlineLegend";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import type { TimelineEntry } from "@/utils/achievements";
+import { parseDayKey } from "@/utils/periods";
+
+import { MilestoneLabel } from "./MilestoneLabel";
+
+const TAG_COLORS = {
+    skillImprovement: "fourthSeries",
+    projectCompletion: "secondSeries",
+    teamwork: "thirdSeries",
+    innovation: "accent",
+    problemSolving: "warning",
+} as const;
+
+export function AchievementCard({
+    achievement,
+    milestone,
+    onPress,
+}: TimelineEntry & { onPress: () => void }): ReactElement {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const { formatDate } = useFormatter();
+    const { title, tags } = achievement;
+    const date = parseDayKey(achievement.date);
+    const detail = achievement.detail.trim();
+    return (
+        <Touchable onPress={onPress}>
+            <Row gap="md" align="flex-start">
+                <Column align="center" style={styles.date}>
+                    <AppText variant="figure">{date.getDate()}</AppText>
+                    <AppText variant="footnote">{formatDate(date, "weekday")}</AppText>
+                </Column>
+                <Card style={styles.card}>
+                    <AppText variant="title" numberOfLines={3}>
+                        {title}
+                    </AppText>
+                    {detail ? (
+                        <AppText variant="caption" numberOfLines={2}>
+                            {detail}
+                        </AppText>
+                    ) : null}
+                    {tags.length > 0 && (
+                        <InlineLegend
+                            items={tags.map((tag) => ({
+                                color: colors[TAG_COLORS[tag]],
+                                label: t(`achievements.tags.${tag}`),
+                            }))}
+                        />
+                    )}
+                    {milestone && <MilestoneLabel milestone={milestone} />}
+                </Card>
+            </Row>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    date: { minWidth: SPACING.xxl, paddingTop: SPACING.md },
+    card: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,85 @@
+import { TagIcon } from "phosphor-react-native/src/icons/Tag";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { ChipFilter } from "@/components/ui/ChipFilter";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Column } from "@/components/ui/Flex";
+import { CardGap, List } from "@/components/ui/List";
+import { QueryView } from "@/components/ui/QueryView";
+import { SPACING } from "@/constants/layout";
+import { useTimelineEntries } from "@/hooks/useAchievements";
+import { useFormatter } from "@/hooks/useFormatter";
+import { type Achievement, ACHIEVEMENT_TAGS, type AchievementTag, startsMonth } from "@/utils/achievements";
+import { parseDayKey } from "@/utils/periods";
+
+import { AchievementCard } from "./AchievementCard";
+import { MilestoneProgress } from "./MilestoneProgress";
+
+interface AchievementTimelineProps {
+    achievementCount: number;
+    tag: AchievementTag | null;
+    onTagChange: (tag: AchievementTag | null) => void;
+    onEdit: (achievement: Achievement) => void;
+}
+
+export function AchievementTimeline({
+    achievementCount,
+    tag,
+    onTagChange,
+    onEdit,
+}: AchievementTimelineProps): ReactElement {
+    const { t } = useTranslation();
+    const { formatDate } = useFormatter();
+    const entriesQuery = useTimelineEntries(tag);
+
+    const header = (
+        <Column gap="lg">
+            <MilestoneProgress achievementCount={achievementCount} />
+            <ChipFilter
+                values={ACHIEVEMENT_TAGS}
+                selectedValue={tag}
+                getLabel={(value) => t(`achievements.tags.${value}`)}
+                onChange={onTagChange}
+            />
+        </Column>
+    );
+    const emptyState = (
+        <EmptyState
+            icon={TagIcon}
+            title={t("achievements.noMatches.title")}
+            message={t("achievements.noMatches.message")}
+        />
+    );
+
+    return (
+        <QueryView query={entriesQuery}>
+            {(entries) => (
+                <List
+                    data={entries}
+                    keyExtractor={({ achievement }) => achievement.id}
+                    onEndReached={entriesQuery.loadNextPage}
+                    ListHeaderComponent={header}
+                    ListEmptyComponent={emptyState}
+                    ItemSeparatorComponent={CardGap}
+                    renderItem={({ item, index }) => (
+                        <View>
+                            {startsMonth(item, entries[index - 1]) && (
+                                <AppText variant="section" role="heading" style={styles.month}>
+                                    {formatDate(parseDayKey(item.achievement.date), "monthYear")}
+                                </AppText>
+                            )}
+                            <AchievementCard {...item} onPress={() => onEdit(item.achievement)} />
+                        </View>
+                    )}
+                />
+            )}
+        </QueryView>
+    );
+}
+
+const styles = StyleSheet.create({
+    month: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+});
