@@ -21,7 +21,7 @@ export function MilestoneLabel({ milestone, achievementTitle }: MilestoneLabelPr
             <TrophyIcon size={ICON_SIZE.sm} weight="fill" color={colors.accentText} />
             <Column grows>
                 <AppText variant="label" color="accentText" numberOfLines={1}>
-                    {t(`achievements.milestones.${milestone}`)}
+                    {t(`achievements.milestones.ordinal${milestone}`)}
                     {achievementTitle && <AppText variant="caption">{` · ${achievementTitle}`}</AppText>}
                 </AppText>
             </Column>
