@@ -1,0 +1,74 @@
+import { count, desc, eq, sum } from "drizzle-orm";
+
+import { createId } from "@/utils/ids";
+import {
+    calculateMeetingCost,
+    type MeetingInput,
+    meetingInputSchema,
+    type MeetingLog,
+    type MeetingTotal,
+} from "@/utils/meetingCost";
+import { roundToMinorUnit } from "@/utils/money";
+import type { DateRange } from "@/utils/periods";
+
+import type { Executor } from "./database/database";
+import { isInRange, type Page } from "./database/queries";
+import { meetingLogs } from "./database/schema/meetings";
+import type { Services } from "./services";
+import { selectSettings } from "./settings";
+
+/** Returns the newest entries first. */
+export function listMeetingLogs({ database }: Services, { offset, limit }: Page): Promise<MeetingLog[]> {
+    return database.read((db) =>
+        db.select().from(meetingLogs).orderBy(desc(meetingLogs.date)).limit(limit).offset(offset),
+    );
+}
+
+/** Returns one total for each currency, the most used currency first. Without `range` it covers the whole log. */
+export function selectMeetingTotals(db: Executor, range?: DateRange): Promise<MeetingTotal[]> {
+    return db
+        .select({
+            currency: meetingLogs.currency,
+            cost: sum(meetingLogs.cost).mapWith(Number),
+            minutes: sum(meetingLogs.minutes).mapWith(Number),
+            meetingCount: count(),
+        })
+        .from(meetingLogs)
+        .where(range && isInRange(meetingLogs.date, range))
+        .groupBy(meetingLogs.currency)
+        .orderBy(desc(count()), meetingLogs.currency);
+}
+
+export function listMeetingTotals({ database }: Services): Promise<MeetingTotal[]> {
+    return database.read((db) => selectMeetingTotals(db));
+}
+
+/** Logs the meeting at the current time, in the default currency. */
+export async function insertMeetingLog(
+    db: Executor,
+    { clock, device }: Services,
+    input: MeetingInput,
+): Promise<MeetingLog> {
+    const meeting = meetingInputSchema.parse(input);
+    const { currency } = await selectSettings(db, device);
+    const cost = roundToMinorUnit(
+        calculateMeetingCost(meeting.attendees, meeting.hourlyRate, meeting.minutes),
+        currency,
+    );
+    const entry = { ...meeting, id: createId(), currency, cost, date: clock.getCurrentTime().toISOString() };
+    await db.insert(meetingLogs).values(entry);
+    return entry;
+}
+
+export function logMeeting(services: Services, input: MeetingInput): Promise<MeetingLog> {
+    return services.database.write((db) => insertMeetingLog(db, services, input));
+}
+
+/** Returns the deleted entry, which `restoreMeetingLog` restores. */
+export function deleteMeetingLog({ database }: Services, id: string): Promise<MeetingLog | undefined> {
+    return database.write((db) => db.delete(meetingLogs).where(eq(meetingLogs.id, id)).returning().get());
+}
+
+export async function restoreMeetingLog({ database }: Services, entry: MeetingLog): Promise<void> {
+    await database.write((db) => db.insert(meetingLogs).values(entry).onConflictDoNothing());
+}
