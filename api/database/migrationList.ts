@@ -1,4 +1,4 @@
-import initialMigration from "./migrations/0000_initial_94c6b5.sql";
+import initialMigration from "./migrations/0000_initial_a89d56.sql";
 
 /** Append only: a released migration never changes. The length is the database format version. */
 export const MIGRATIONS: readonly string[] = [initialMigration];

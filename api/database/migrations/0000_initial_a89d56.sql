@@ -139,6 +139,52 @@ CREATE TABLE `handover_templates` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `job_evaluations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`salary` real NOT NULL,
+	`currency` text NOT NULL,
+	`countryCode` text NOT NULL,
+	`weeklyHours` real NOT NULL,
+	`commuteMinDaily` real NOT NULL,
+	`monthlyCosts` real NOT NULL,
+	`envScore` integer NOT NULL,
+	`teamScore` integer NOT NULL,
+	`payMonths` real NOT NULL,
+	`annualBonus` real NOT NULL,
+	`deductionPct` real NOT NULL,
+	`remoteDays` real NOT NULL,
+	`leaveDays` real NOT NULL,
+	`pppFactor` real,
+	`score` real,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `job_evaluations_score` ON `job_evaluations` (`score`);--> statement-breakpoint
+CREATE TABLE `meeting_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`attendees` integer NOT NULL,
+	`hourlyRate` real NOT NULL,
+	`timesPerYear` real NOT NULL,
+	`currency` text NOT NULL,
+	`minutes` real NOT NULL,
+	`cost` real NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `meeting_logs_date` ON `meeting_logs` (`date`);--> statement-breakpoint
+CREATE INDEX `meeting_logs_totals` ON `meeting_logs` (`currency`,`cost`,`minutes`);--> statement-breakpoint
+CREATE TABLE `meeting_timer` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`attendees` integer NOT NULL,
+	`hourlyRate` real NOT NULL,
+	`timesPerYear` real NOT NULL,
+	`elapsedMs` integer NOT NULL,
+	`runningSince` text
+);
+--> statement-breakpoint
 CREATE TABLE `message_draft` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`recipientLabel` text NOT NULL,
@@ -174,6 +220,15 @@ CREATE TABLE `pomodoro_sessions` (
 --> statement-breakpoint
 CREATE INDEX `pomodoro_sessions_start` ON `pomodoro_sessions` (`start`);--> statement-breakpoint
 CREATE INDEX `pomodoro_sessions_active` ON `pomodoro_sessions` (`start`) WHERE state in ('running', 'paused');--> statement-breakpoint
+CREATE TABLE `rate_cache` (
+	`base` text NOT NULL,
+	`quote` text NOT NULL,
+	`rate` real NOT NULL,
+	`fetchedAt` text NOT NULL,
+	`isManual` integer NOT NULL,
+	PRIMARY KEY(`base`, `quote`)
+);
+--> statement-breakpoint
 CREATE TABLE `salary_presets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
