@@ -1,20 +1,23 @@
 import * as z from "zod";
 
+import { MINUTE_MS } from "@/constants/time";
+
 import { idSchema, instantSchema, longTextSchema, shortTextSchema } from "./fieldSchemas";
 import { coolMinSchema } from "./settings";
 
 /** A queued message is cooling before `dueAt` and ready from then on, so neither of those two states is stored. */
-export const STORED_MESSAGE_STATES = ["queued", "sent", "cancelled"] as const;
+const STORED_MESSAGE_STATES = ["queued", "sent", "cancelled"] as const;
 
 export const messageInputSchema = z.object({
     id: idSchema,
     recipientLabel: shortTextSchema,
-    body: z.string().trim().min(1).pipe(longTextSchema),
+    body: longTextSchema.trim().min(1),
     coolMin: coolMinSchema,
 });
 
 export const delayedMessageSchema = messageInputSchema
     .extend({
+        /** The start of the cool-down. */
         createdAt: instantSchema,
         dueAt: instantSchema,
         state: z.enum(STORED_MESSAGE_STATES),
@@ -34,3 +37,33 @@ export const messageDraftSchema = z.object({
 export type MessageInput = z.infer<typeof messageInputSchema>;
 export type DelayedMessage = z.infer<typeof delayedMessageSchema>;
 export type MessageDraft = z.infer<typeof messageDraftSchema>;
+export type MessageState = "cooling" | "ready" | "sent" | "cancelled";
+
+function calculateDueAt(createdAt: string, coolMin: number): string {
+    return new Date(Date.parse(createdAt) + coolMin * MINUTE_MS).toISOString();
+}
+
+export function getMessageState({ state, dueAt }: DelayedMessage, now: Date): MessageState {
+    if (state !== "queued") return state;
+    return Date.parse(dueAt) <= now.getTime() ? "ready" : "cooling";
+}
+
+export function listReadyMessages(messages: DelayedMessage[], now: Date): DelayedMessage[] {
+    return messages.filter((message) => getMessageState(message, now) === "ready");
+}
+
+export function createQueuedMessage(input: MessageInput, now: Date): DelayedMessage {
+    const createdAt = now.toISOString();
+    return { ...input, createdAt, dueAt: calculateDueAt(createdAt, input.coolMin), state: "queued", closedAt: null };
+}
+
+/** The cool-down still counts from `createdAt`, so `dueAt` moves only if `coolMin` changes. */
+export function applyMessageEdit(message: DelayedMessage, input: MessageInput): DelayedMessage {
+    return { ...message, ...input, dueAt: calculateDueAt(message.createdAt, input.coolMin) };
+}
+
+/** Adds `extraMin` to a running cool-down. A ready message starts a new cool-down of `extraMin` at `now`. */
+export function extendCoolDown(message: DelayedMessage, extraMin: number, now: Date): DelayedMessage {
+    if (getMessageState(message, now) === "ready") return createQueuedMessage({ ...message, coolMin: extraMin }, now);
+    return applyMessageEdit(message, { ...message, coolMin: message.coolMin + extraMin });
+}

@@ -1,7 +1,33 @@
+import { and, eq, gt } from "drizzle-orm";
+
+import { delayedMessages } from "@/api/database/schema/delayedMessages";
+import { MAX_PENDING_NOTIFICATIONS } from "@/constants/limits";
 import type { PlannedNotification } from "@/utils/notifications";
 
 import type { NotificationContext } from "./context";
 
-export async function deriveDelayedMessageNotifications(_context: NotificationContext): Promise<PlannedNotification[]> {
-    return [];
+/** Returns a reminder for the end of each cool-down. It can appear on the lock screen, so it never has the body. */
+export async function deriveDelayedMessageNotifications({
+    db,
+    now,
+    t,
+}: NotificationContext): Promise<PlannedNotification[]> {
+    const coolingMessages = await db
+        .select({ id: delayedMessages.id, dueAt: delayedMessages.dueAt, recipient: delayedMessages.recipientLabel })
+        .from(delayedMessages)
+        .where(and(eq(delayedMessages.state, "queued"), gt(delayedMessages.dueAt, now.toISOString())))
+        .orderBy(delayedMessages.dueAt)
+        .limit(MAX_PENDING_NOTIFICATIONS + 1);
+    return coolingMessages.map(({ id, dueAt, recipient }) => ({
+        id: `delayedMessage:${id}`,
+        fireAt: dueAt,
+        title: recipient
+            ? t("delayedSend.reminder.titleWithRecipient", { recipient })
+            : t("delayedSend.reminder.title"),
+        body: t("delayedSend.reminder.body"),
+        sound: true,
+        vibrate: true,
+        target: { kind: "delayedMessage", messageId: id },
+        hasActions: false,
+    }));
 }

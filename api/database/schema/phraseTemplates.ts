@@ -1,17 +1,11 @@
-import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { PhraseCategory } from "@/utils/phrases";
 
-export const phraseTemplates = sqliteTable(
-    "phrase_templates",
-    {
-        id: text().primaryKey(),
-        category: text().$type<PhraseCategory>().notNull(),
-        text: text().notNull(),
-        createdAt: text().notNull(),
-    },
-    (table) => [
-        index("phrase_templates_created_at").on(table.createdAt),
-        index("phrase_templates_category_created_at").on(table.category, table.createdAt),
-    ],
-);
+export const phraseTemplates = sqliteTable("phrase_templates", {
+    id: text().primaryKey(),
+    category: text().$type<PhraseCategory>().notNull(),
+    title: text().notNull(),
+    text: text().notNull(),
+    createdAt: text().notNull(),
+});
