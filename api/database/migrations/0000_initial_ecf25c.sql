@@ -195,12 +195,11 @@ CREATE TABLE `message_draft` (
 CREATE TABLE `phrase_templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`category` text NOT NULL,
+	`title` text NOT NULL,
 	`text` text NOT NULL,
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `phrase_templates_created_at` ON `phrase_templates` (`createdAt`);--> statement-breakpoint
-CREATE INDEX `phrase_templates_category_created_at` ON `phrase_templates` (`category`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `pomodoro_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`start` text NOT NULL,
