@@ -10,12 +10,15 @@ export const EVENT_PRIORITIES = ["veryLow", "low", "medium", "high", "veryHigh"]
 export const EDIT_SCOPES = ["this", "following", "all"] as const;
 /** Four weeks. */
 export const MAX_REMINDER_MIN = 40_320;
+/** Events end, and series stop repeating, before this date. It bounds every search for an occurrence. */
+export const CALENDAR_END = "2200-01-01";
 
+const CALENDAR_START = "1600-01-01";
 const MAX_PROPERTY_LENGTH = 1000;
 
 const eventTimeSchema = z
     .union([instantSchema, dayKeySchema])
-    .refine((time) => time >= "1600" && time < "9000", reportIssue("events.errors.yearOutOfRange"));
+    .refine((time) => time >= CALENDAR_START && time < CALENDAR_END, reportIssue("events.errors.yearOutOfRange"));
 
 const eventFieldsSchema = z.object({
     id: idSchema,
@@ -55,6 +58,10 @@ export type CalendarEvent = z.infer<typeof eventFieldsSchema>;
 export type EventCategory = CalendarEvent["category"];
 export type EventPriority = CalendarEvent["priority"];
 export type EventTimes = Pick<CalendarEvent, "allDay" | "start" | "end">;
+export type SeriesStart = Pick<CalendarEvent, "allDay" | "start" | "timeZone">;
+export type RepeatableEvent = SeriesStart & Pick<CalendarEvent, "recurrenceRule">;
+export type SeriesTiming = SeriesStart & { recurrenceRule: string };
+export type Series = CalendarEvent & SeriesTiming;
 export type EditScope = (typeof EDIT_SCOPES)[number];
 
 function hasMatchingTimeFormats({ allDay, start, end }: EventTimes): boolean {
@@ -114,6 +121,12 @@ export const EVENT_DEFAULTS: Omit<CalendarEvent, "id" | "title" | "start" | "end
     seriesId: null,
     recurrenceId: null,
 };
+
+export function isSeries<Event extends Pick<CalendarEvent, "recurrenceRule">>(
+    event: Event,
+): event is Event & { recurrenceRule: string } {
+    return event.recurrenceRule !== null;
+}
 
 /** Returns an open copy of `event` that has no link to its series or its calendar file. */
 export function duplicateEvent(event: CalendarEvent, id: string): CalendarEvent {

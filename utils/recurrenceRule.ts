@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import { memoize } from "./memoize";
+
 export const MAX_OCCURRENCE_COUNT = 10_000;
 export const MAX_REPEAT_INTERVAL = 999;
 const MAX_OCCURRENCES_PER_DAY = 24;
@@ -86,9 +88,17 @@ export function joinRule(parts: Record<string, string | number | undefined>): st
         .join(";");
 }
 
-/** Throws a ZodError if `ruleText` is not an RRULE value. */
+/** Converts an ISO instant or date to the format of UNTIL. */
+export function formatRuleTime(isoText: string): string {
+    return isoText.replace(/[-:]|\.\d+/g, "");
+}
+
+const tryParseRule = memoize((ruleText: string) => ruleSchema.safeParse(splitRule(ruleText)).data);
+
 export function parseRule(ruleText: string): RecurrenceRule {
-    return ruleSchema.parse(splitRule(ruleText));
+    const rule = tryParseRule(ruleText);
+    if (!rule) throw new RangeError(`ruleText must be an RRULE value, received "${ruleText}"`);
+    return rule;
 }
 
 function isTooFrequent({ FREQ, COUNT = 0, BYHOUR, BYMINUTE, BYSECOND }: RecurrenceRule): boolean {
@@ -99,7 +109,7 @@ function isTooFrequent({ FREQ, COUNT = 0, BYHOUR, BYMINUTE, BYSECOND }: Recurren
 
 /** Returns why `ruleText` cannot be stored, or null if it can. */
 export function findRuleProblem(ruleText: string): RuleProblem | null {
-    const { data: rule } = ruleSchema.safeParse(splitRule(ruleText));
+    const rule = tryParseRule(ruleText);
     if (!rule) return "invalid";
     return isTooFrequent(rule) ? "tooFrequent" : null;
 }

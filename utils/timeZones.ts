@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS } from "@/constants/time";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/constants/time";
 
 import { memoize } from "./memoize";
 
@@ -79,4 +79,15 @@ export function toInstant(wallTime: number, timeZone: string): number {
     if (offsetAfter === offsetBefore) return wallTime - offsetBefore;
     const isSkipped = getZoneOffset(wallTime - offsetAfter, timeZone) !== offsetAfter;
     return wallTime - (isSkipped ? offsetBefore : offsetAfter);
+}
+
+/** `toWallTime` in the device's zone. */
+export function toLocalWallTime(instant: number): number {
+    return instant - new Date(instant).getTimezoneOffset() * MINUTE_MS;
+}
+
+/** `toInstant` in the device's zone. */
+export function fromLocalWallTime(wallTime: number): number {
+    // An ISO time without the "Z" is parsed as local time.
+    return Date.parse(new Date(wallTime).toISOString().slice(0, -1));
 }

@@ -15,7 +15,7 @@ export const events = defineMessages({
         reminder: { allDay: "All day" },
         errors: {
             endBeforeStart: "The end can’t be before the start",
-            yearOutOfRange: "Choose a year from 1600 to 8999",
+            yearOutOfRange: "Choose a year from 1600 to 2199",
             unsupportedRule: "This repeat pattern isn’t supported. Choose another.",
         },
     },
@@ -27,7 +27,7 @@ export const events = defineMessages({
         reminder: { allDay: "全天" },
         errors: {
             endBeforeStart: "结束时间不能早于开始时间",
-            yearOutOfRange: "请选择 1600 至 8999 年之间的日期",
+            yearOutOfRange: "请选择 1600 至 2199 年之间的日期",
             unsupportedRule: "不支持这种重复方式，请另选一种。",
         },
     },

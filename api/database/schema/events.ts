@@ -65,5 +65,7 @@ export const eventSnoozes = sqliteTable("event_snoozes", {
         .notNull()
         .references(() => events.id, { onDelete: "cascade" }),
     occurrenceKey: text(),
+    /** The start of the occurrence when it was snoozed. Moving the occurrence voids the snooze. */
+    start: text().notNull(),
     fireAt: text().notNull(),
 });

@@ -1,0 +1,108 @@
+import { and, eq, gte } from "drizzle-orm";
+
+import type { Executor } from "@/api/database/database";
+import { events, occurrenceStatuses } from "@/api/database/schema/events";
+import { type CalendarEvent, isSeries, type Series } from "@/utils/events";
+import { createId } from "@/utils/ids";
+import {
+    applySeriesEdit,
+    getChangedDetails,
+    hasSameTimes,
+    mapOccurrenceKey,
+    type SeriesChange,
+} from "@/utils/seriesEdits";
+import { createOverride, mapExceptions, type SeriesExceptions } from "@/utils/seriesExceptions";
+import { continueSeries, truncateSeries } from "@/utils/seriesSplit";
+
+import { updateOccurrenceCompletion } from "./completion";
+import { relinkOccurrences, updateLinkedFrogs } from "./links";
+import { selectOccurrenceEvent } from "./occurrences";
+import { EVENT_COLUMNS, matchOverride, matchStatus, selectEvents, upsertEvents, upsertStatuses } from "./rows";
+
+/** Stores `edited` as the override of one occurrence. */
+export async function upsertOverride(
+    db: Executor,
+    series: Series,
+    occurrenceKey: string,
+    edited: CalendarEvent,
+): Promise<void> {
+    const [existing] = await selectEvents(db, matchOverride(series.id, occurrenceKey));
+    await upsertEvents(db, [createOverride(series, occurrenceKey, edited, existing?.id)]);
+    await db.delete(occurrenceStatuses).where(matchStatus(series.id, occurrenceKey));
+    await updateLinkedFrogs(db, { eventId: series.id, occurrenceKey }, edited.completed);
+}
+
+/** Ends `series` before `occurrenceKey`, and returns the new series that takes over the rest with its exceptions. */
+export async function splitSeries(db: Executor, series: Series, occurrenceKey: string): Promise<Series> {
+    const continuation = continueSeries(series, occurrenceKey, createId());
+    await upsertEvents(db, [truncateSeries(series, occurrenceKey), continuation]);
+    await db
+        .update(events)
+        .set({ seriesId: continuation.id, uid: continuation.uid })
+        .where(and(eq(events.seriesId, series.id), gte(events.recurrenceId, occurrenceKey)));
+    await db
+        .update(occurrenceStatuses)
+        .set({ eventId: continuation.id })
+        .where(and(eq(occurrenceStatuses.eventId, series.id), gte(occurrenceStatuses.occurrenceKey, occurrenceKey)));
+    await relinkOccurrences(db, series.id, (key) => ({
+        eventId: key !== null && key >= occurrenceKey ? continuation.id : series.id,
+        occurrenceKey: key,
+    }));
+    return continuation;
+}
+
+async function deleteExceptions(db: Executor, seriesId: string): Promise<SeriesExceptions> {
+    return {
+        statuses: await db.delete(occurrenceStatuses).where(eq(occurrenceStatuses.eventId, seriesId)).returning(),
+        overrides: await db.delete(events).where(eq(events.seriesId, seriesId)).returning(EVENT_COLUMNS),
+    };
+}
+
+/** Replaces a series by the single event `edited`, which takes over the links of the occurrence `occurrenceKey`. */
+async function collapseSeries(db: Executor, occurrenceKey: string, edited: CalendarEvent): Promise<void> {
+    const reference = { eventId: edited.id, occurrenceKey: null };
+    await deleteExceptions(db, edited.id);
+    await upsertEvents(db, [edited]);
+    await relinkOccurrences(db, edited.id, (key) => (key === occurrenceKey ? reference : null));
+    await updateLinkedFrogs(db, reference, edited.completed);
+}
+
+async function moveExceptions(db: Executor, change: SeriesChange): Promise<void> {
+    const eventId = change.next.id;
+    const { statuses, overrides } = mapExceptions(change, await deleteExceptions(db, eventId));
+    await upsertStatuses(db, statuses);
+    await upsertEvents(db, overrides);
+
+    const overrideKeys = new Set(overrides.map(({ recurrenceId }) => recurrenceId));
+    await relinkOccurrences(db, eventId, (key) => {
+        const occurrenceKey = key === null ? null : mapOccurrenceKey(change, key);
+        if (occurrenceKey !== null) return { eventId, occurrenceKey };
+        return overrideKeys.has(key) ? { eventId, occurrenceKey: key } : null;
+    });
+}
+
+/** Applies the edit of the occurrence `occurrenceKey`, from `loaded` to `edited`, to every occurrence of `series`. */
+export async function updateSeries(
+    db: Executor,
+    series: Series,
+    occurrenceKey: string,
+    loaded: CalendarEvent,
+    edited: CalendarEvent,
+): Promise<void> {
+    if (!isSeries(edited)) return collapseSeries(db, occurrenceKey, edited);
+
+    const change = applySeriesEdit(series, occurrenceKey, loaded, edited);
+    const { next } = change;
+    const details = getChangedDetails(loaded, edited);
+    const overrides = Object.keys(details).length > 0 ? await selectEvents(db, eq(events.seriesId, series.id)) : [];
+    await upsertEvents(db, [next, ...overrides.map((override) => ({ ...override, ...details }))]);
+    if (!hasSameTimes(series, next) || series.recurrenceRule !== next.recurrenceRule) await moveExceptions(db, change);
+
+    const reference = { eventId: series.id, occurrenceKey: mapOccurrenceKey(change, occurrenceKey) ?? occurrenceKey };
+    if (!hasSameTimes(loaded, edited) && edited.recurrenceRule === series.recurrenceRule) {
+        // The edited occurrence takes the entered times even where the rule cannot follow it.
+        const stored = await selectOccurrenceEvent(db, reference);
+        if (!stored || !hasSameTimes(stored, edited)) await upsertOverride(db, next, reference.occurrenceKey, edited);
+    }
+    if (edited.completed !== loaded.completed) await updateOccurrenceCompletion(db, reference, edited.completed);
+}

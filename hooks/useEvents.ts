@@ -1,0 +1,70 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { type OccurrenceCompletion, setOccurrenceCompleted } from "@/api/events/completion";
+import { deleteOccurrence, type DeletionTarget, type EventDeletion, restoreDeletion } from "@/api/events/delete";
+import { getCategoriesByDay, getNextOccurrence, getOccurrenceEvent, listOccurrences } from "@/api/events/occurrences";
+import { type OccurrenceEdit, saveEvent, saveOccurrence } from "@/api/events/save";
+import type { CategoriesByDay } from "@/utils/categoriesByDay";
+import type { CalendarEvent, Occurrence, OccurrenceFilter, OccurrenceReference } from "@/utils/events";
+import type { DateRange } from "@/utils/periods";
+
+import { createQueryKey, type Resource } from "./queryKeys";
+import { useCurrentMinute } from "./useClock";
+import { useRead } from "./useRead";
+import { useUndoableDelete, useWrite, type Write } from "./useWrite";
+
+/** A write to an event also changes the records that are linked to it. */
+const CHANGED_RESOURCES: Resource[] = ["events", "frogs", "pomodoroSessions"];
+
+export function useOccurrences(range: DateRange, filter?: OccurrenceFilter): UseQueryResult<Occurrence[]> {
+    return useRead(
+        createQueryKey(["events"], "occurrences", range, filter),
+        (services) => listOccurrences(services, range, filter),
+        { keepsPreviousData: true },
+    );
+}
+
+export function useCategoriesByDay(range: DateRange, filter?: OccurrenceFilter): UseQueryResult<CategoriesByDay> {
+    return useRead(
+        createQueryKey(["events"], "categoriesByDay", range, filter),
+        (services) => getCategoriesByDay(services, range, filter),
+        { keepsPreviousData: true },
+    );
+}
+
+export function useNextOccurrence(): UseQueryResult<Occurrence | null> {
+    return useRead(createQueryKey(["events"], "next", useCurrentMinute()), getNextOccurrence, {
+        keepsPreviousData: true,
+    });
+}
+
+/** Loads one occurrence in the form that `useSaveOccurrence` takes back. */
+export function useOccurrenceEvent({
+    eventId,
+    occurrenceKey,
+}: OccurrenceReference): UseQueryResult<CalendarEvent | null> {
+    return useRead(createQueryKey(["events"], "occurrenceEvent", eventId, occurrenceKey), (services) =>
+        getOccurrenceEvent(services, { eventId, occurrenceKey }),
+    );
+}
+
+export function useSaveEvent(): Write<CalendarEvent, CalendarEvent> {
+    return useWrite(saveEvent, CHANGED_RESOURCES);
+}
+
+export function useSaveOccurrence(): Write<OccurrenceEdit> {
+    return useWrite(saveOccurrence, CHANGED_RESOURCES);
+}
+
+export function useSetOccurrenceCompleted(): Write<OccurrenceCompletion> {
+    return useWrite(setOccurrenceCompleted, CHANGED_RESOURCES);
+}
+
+export function useDeleteOccurrence(): Write<DeletionTarget, EventDeletion | undefined> {
+    return useUndoableDelete({
+        deleteRecord: deleteOccurrence,
+        restoreRecord: restoreDeletion,
+        changedResources: CHANGED_RESOURCES,
+        messageKey: "events.deleted",
+    });
+}

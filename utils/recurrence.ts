@@ -1,0 +1,112 @@
+import { DAY_MS } from "@/constants/time";
+
+import { DAYS_PER_WEEK } from "./epochDays";
+import {
+    type EventTimes,
+    type ExpandableEvent,
+    getEventReference,
+    isSeries,
+    type Occurrence,
+    overlapsRange,
+    type RepeatableEvent,
+    type SeriesTiming,
+} from "./events";
+import { formatEventTime, getEndOffset, getSeriesZone, getStartWallTime, type TimeRange } from "./eventTimes";
+import { type DateRange, getDayKey, parseDayKey } from "./periods";
+import { parseRule } from "./recurrenceRule";
+import { listSeriesStarts } from "./series";
+import { toInstant } from "./timeZones";
+
+const DAYS_PER_YEAR = 365;
+const WEEKS_PER_YEAR = 52;
+
+/** The fields of an event that expansion reads. */
+export type OccurrenceSource = Omit<ExpandableEvent, "reminderMin" | "sound" | "vibrate" | "notes" | "uid">;
+
+/** Returns the occurrence of a single event or an override. */
+export function toOccurrence(event: OccurrenceSource): Occurrence {
+    const { title, category, priority, allDay, start, end, completed } = event;
+    const { eventId, occurrenceKey } = getEventReference(event);
+    return { eventId, occurrenceKey, title, category, priority, allDay, start, end, completed };
+}
+
+/** Returns the event times at which an occurrence of `series` must start to overlap `range`. */
+export function getStartRange(series: EventTimes, range: DateRange): TimeRange {
+    const endOffset = getEndOffset(series);
+    if (!series.allDay) return { start: range.start.getTime() - Math.max(0, endOffset - 1), end: range.end.getTime() };
+    const lastDay = getDayKey(new Date(range.end.getTime() - 1));
+    return { start: Date.parse(getDayKey(range.start)) - endOffset, end: Date.parse(lastDay) + DAY_MS };
+}
+
+function expandSeries(
+    series: OccurrenceSource & SeriesTiming,
+    range: DateRange,
+    overriddenKeys?: Set<string | null>,
+): Occurrence[] {
+    const { id: eventId, title, category, priority, allDay, statuses } = series;
+    const endOffset = getEndOffset(series);
+    const occurrences: Occurrence[] = [];
+    for (const startTime of listSeriesStarts(series, getStartRange(series, range))) {
+        const start = formatEventTime(startTime, allDay);
+        const status = statuses?.[start];
+        if (status === "cancelled" || overriddenKeys?.has(start)) continue;
+        const end = formatEventTime(startTime + endOffset, allDay);
+        const completed = status === "completed";
+        occurrences.push({ eventId, occurrenceKey: start, title, category, priority, allDay, start, end, completed });
+    }
+    return occurrences;
+}
+
+function sortOccurrences(occurrences: Occurrence[]): Occurrence[] {
+    return occurrences
+        .map((occurrence) => {
+            const { allDay, start } = occurrence;
+            return { occurrence, sortKey: allDay ? parseDayKey(start).getTime() - 0.5 : Date.parse(start) };
+        })
+        .sort((first, second) => first.sortKey - second.sortKey)
+        .map(({ occurrence }) => occurrence);
+}
+
+/**
+ * Returns the occurrences of `events` that overlap the half-open range, with statuses and overrides applied. They are
+ * sorted by start, and an all-day occurrence comes before the timed ones of its first day.
+ */
+export function expandOccurrences(events: readonly OccurrenceSource[], rangeStart: Date, rangeEnd: Date): Occurrence[] {
+    const range = { start: rangeStart, end: rangeEnd };
+    // Comparing text rejects most events without parsing their times. The margins cover any zone offset.
+    const earliestEnd = formatEventTime(rangeStart.getTime() - DAY_MS, true);
+    const latestStart = formatEventTime(rangeEnd.getTime() + DAY_MS, false);
+
+    const occurrences: Occurrence[] = [];
+    const seriesList: (OccurrenceSource & SeriesTiming)[] = [];
+    const overriddenKeys = new Map<string, Set<string | null>>();
+    for (const event of events) {
+        if (isSeries(event)) seriesList.push(event);
+        else if (event.end >= earliestEnd && event.start <= latestStart && overlapsRange(event, range))
+            occurrences.push(toOccurrence(event));
+        if (event.seriesId !== null)
+            overriddenKeys.set(
+                event.seriesId,
+                (overriddenKeys.get(event.seriesId) ?? new Set<string | null>()).add(event.recurrenceId),
+            );
+    }
+    const seriesOccurrences = seriesList.flatMap((series) =>
+        expandSeries(series, range, overriddenKeys.get(series.id)),
+    );
+    return sortOccurrences(occurrences.concat(seriesOccurrences));
+}
+
+/** Returns true if the rule of `event` generates `occurrenceKey`. */
+export function hasOccurrenceKey(event: RepeatableEvent, occurrenceKey: string): boolean {
+    const start = Date.parse(occurrenceKey);
+    if (!isSeries(event) || Number.isNaN(start) || formatEventTime(start, event.allDay) !== occurrenceKey) return false;
+    return listSeriesStarts(event, { start, end: start + 1 }).length > 0;
+}
+
+/** Returns how often `event` occurs in the year from its start. The year of a weekly rule has 52 weeks. */
+export function countOccurrencesPerYear(event: RepeatableEvent): number {
+    if (!isSeries(event)) return 1;
+    const dayCount = parseRule(event.recurrenceRule).FREQ === "WEEKLY" ? WEEKS_PER_YEAR * DAYS_PER_WEEK : DAYS_PER_YEAR;
+    const end = toInstant(getStartWallTime(event) + dayCount * DAY_MS, getSeriesZone(event));
+    return listSeriesStarts(event, { start: Date.parse(event.start), end }).length;
+}
