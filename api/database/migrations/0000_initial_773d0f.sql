@@ -66,6 +66,7 @@ CREATE INDEX `delayed_messages_closed_at` ON `delayed_messages` (`closedAt`);-->
 CREATE TABLE `event_snoozes` (
 	`eventId` text NOT NULL,
 	`occurrenceKey` text,
+	`start` text NOT NULL,
 	`fireAt` text NOT NULL,
 	FOREIGN KEY (`eventId`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE cascade
 );
