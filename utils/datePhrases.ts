@@ -1,0 +1,79 @@
+import { casual as monthFirstParser, GB as dayFirstParser, type ParsedResult } from "chrono-node/en";
+import { casual as chineseParser } from "chrono-node/zh/hans";
+import { addHours } from "date-fns/addHours";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+
+import { MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
+
+export type DatePhrase = ParsedResult;
+
+const MONTH_FIRST_REGIONS = ["US", "CA", "PH", "CN", "TW", "JP", "KR", "HU"];
+const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
+/** "At 3" means 15:00, whereas "at 7" means 07:00. */
+const LAST_IMPLIED_AFTERNOON_HOUR = 6;
+
+const CHINESE_PATTERN = /[\u4e00-\u9fff]/;
+const MORNING_PATTERN = /\d\s*a\.?m?\b|morning|凌晨|早|上午/i;
+const TWENTY_FOUR_HOUR_PATTERN = /\b(?:0\d|1[3-9]|2[0-3])[:：.点]/;
+/** Chrono's own hours for these words, such as 06:00 and 22:00, do not suit a working day. */
+const DAY_PART_HOURS: [RegExp, number][] = [
+    [/morning|早|上午/i, 9],
+    [/afternoon|下午/i, 15],
+    [/中午/, 12],
+    [/evening|night|晚/i, 19],
+];
+
+/** Returns the English and Chinese date phrases of `text` in their order. Of two that overlap, the longer one wins. */
+export function findDatePhrases(text: string, reference: Date, regionCode: string | null): DatePhrase[] {
+    const englishParser = MONTH_FIRST_REGIONS.includes(regionCode ?? "US") ? monthFirstParser : dayFirstParser;
+    const parsers = CHINESE_PATTERN.test(text) ? [englishParser, chineseParser] : [englishParser];
+    const candidates = parsers
+        .flatMap((parser) => parser.parse(text, reference, { forwardDate: true }))
+        .sort((first, second) => second.text.trim().length - first.text.trim().length);
+
+    const phrases: DatePhrase[] = [];
+    for (const candidate of candidates) {
+        const overlaps = phrases.some(
+            (phrase) =>
+                phrase.index < candidate.index + candidate.text.trimEnd().length &&
+                candidate.index < phrase.index + phrase.text.trimEnd().length,
+        );
+        if (!overlaps) phrases.push(candidate);
+    }
+    return phrases.sort((first, second) => first.index - second.index);
+}
+
+/** Returns true for a phrase that counts from the current time, such as "in 20 minutes". */
+export function isRelativeTime({ start, text }: DatePhrase): boolean {
+    return start.isCertain("second") && !/\d[:：]\d/.test(text);
+}
+
+export function hasDay({ start }: DatePhrase): boolean {
+    return start.isCertain("day") || start.isCertain("weekday");
+}
+
+/** A part of the day counts only beside a day: "tomorrow morning" is a time, whereas "Morning run" is a title. */
+export function hasTime(phrase: DatePhrase): boolean {
+    if (phrase.start.isCertain("hour")) return true;
+    return hasDay(phrase) && DAY_PART_HOURS.some(([pattern]) => pattern.test(phrase.text));
+}
+
+export function getPhraseStart({ start, text }: DatePhrase): Date {
+    const date = start.date();
+    if (!start.isCertain("hour")) {
+        const dayPartHour = DAY_PART_HOURS.find(([pattern]) => pattern.test(text))?.[1] ?? 0;
+        return setMinuteOfDay(date, dayPartHour * 60);
+    }
+    const hour = start.get("hour") ?? 0;
+    const isExplicit = MORNING_PATTERN.test(text) || TWENTY_FOUR_HOUR_PATTERN.test(text);
+    return !isExplicit && hour >= 1 && hour <= LAST_IMPLIED_AFTERNOON_HOUR ? addHours(date, 12) : date;
+}
+
+/** Returns the length of a time range, or null for a phrase without an end. "11 to 1" lasts 2 hours, not 14. */
+export function getPhraseDurationMin({ start, end, text }: DatePhrase): number | null {
+    if (!end) return null;
+    const durationMin = differenceInMinutes(end.date(), start.date());
+    const isExplicit = end.isCertain("meridiem") || TWENTY_FOUR_HOUR_PATTERN.test(text);
+    const skipsHalfDay = !isExplicit && durationMin > HALF_DAY_MIN && durationMin < MINUTES_PER_DAY;
+    return skipsHalfDay ? durationMin - HALF_DAY_MIN : Math.max(0, durationMin);
+}
