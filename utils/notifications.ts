@@ -10,7 +10,9 @@ export type NotificationTarget =
     | { kind: "delayedMessage"; messageId: string }
     | { kind: "overflow" };
 
-export type NotificationActionId = "snooze" | "done";
+export const NOTIFICATION_ACTION_IDS = ["snooze", "done"] as const;
+
+export type NotificationActionId = (typeof NOTIFICATION_ACTION_IDS)[number];
 
 export interface PlannedNotification {
     /** Deterministic: deriving the same notification again gives the same id. */
