@@ -1,7 +1,13 @@
 import { desc, eq, gt, isNull } from "drizzle-orm";
 
-import { getCountry } from "@/utils/countries";
-import { type JobEvaluation, type JobInput, jobInputSchema, type JobTerms, scoreJob } from "@/utils/jobEvaluations";
+import {
+    getScoringPair,
+    type JobEvaluation,
+    type JobInput,
+    jobInputSchema,
+    type JobTerms,
+    scoreJob,
+} from "@/utils/jobEvaluations";
 
 import type { Executor } from "./database/database";
 import type { Page } from "./database/queries";
@@ -38,10 +44,7 @@ export function getJobEvaluation({ database }: Services, id: string): Promise<Ra
 }
 
 async function scoreFromCachedRate(db: Executor, terms: JobTerms): Promise<ReturnType<typeof scoreJob>> {
-    const cachedRate = await selectCachedRate(db, {
-        base: getCountry(terms.countryCode).currency,
-        quote: terms.currency,
-    });
+    const cachedRate = await selectCachedRate(db, getScoringPair(terms));
     return scoreJob(terms, cachedRate?.rate);
 }
 

@@ -1,4 +1,5 @@
-import type { ScoredEvaluation } from "./jobEvaluations";
+import { getScoringPair, isScored, type JobEvaluation, type ScoredEvaluation } from "./jobEvaluations";
+import type { CurrencyPair } from "./rates";
 import { removeFloatError } from "./money";
 import { calculateBreakEvenSalary } from "./workValue";
 
@@ -26,12 +27,18 @@ export function compareJobs([first, second]: JobPair): JobComparison {
     };
 }
 
-/** Returns the two currencies of `jobs`. Wages are shown in `base`, which is the default currency if a job pays in it. */
-export function getComparisonCurrencies(
-    [first, second]: JobPair,
-    defaultCurrency: string,
-): { base: string; quote: string } {
-    return second.currency === defaultCurrency
-        ? { base: second.currency, quote: first.currency }
-        : { base: first.currency, quote: second.currency };
+/**
+ * Returns the next rate that a comparison needs: one that a job's score is waiting for, or else the rate between the
+ * two salary currencies. Wages are shown in the base currency, which is the default currency if a job pays in it.
+ */
+export function getRequiredPair(first: JobEvaluation, second: JobEvaluation, defaultCurrency: string): CurrencyPair {
+    const unscoredJob = [first, second].find((job) => !isScored(job));
+    if (unscoredJob) return getScoringPair(unscoredJob);
+    const [baseJob, quoteJob] = second.currency === defaultCurrency ? [second, first] : [first, second];
+    return { base: baseJob.currency, quote: quoteJob.currency };
+}
+
+/** Returns the length of a score's bar, between 0 and 1. */
+export function getScoreShare(score: number, highestScore: number): number {
+    return score > 0 ? score / highestScore : 0;
 }

@@ -11,11 +11,14 @@ import {
     positiveAmountSchema,
     titleSchema,
 } from "./fieldSchemas";
+import type { CurrencyPair } from "./rates";
 import { calculateWorkValue } from "./workValue";
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
+export const RATING_NAMES = ["envScore", "teamScore"] as const;
 
 export type Rating = (typeof RATINGS)[number];
+export type RatingName = (typeof RATING_NAMES)[number];
 
 /** The fields that the score depends on. */
 export const jobTermsSchema = z.object({
@@ -50,7 +53,12 @@ export function isScored(evaluation: JobEvaluation): evaluation is ScoredEvaluat
     return evaluation.pppFactor !== null && evaluation.score !== null;
 }
 
-/** `rate` converts the country's currency to the salary currency, and is undefined while it is unknown. */
+/** Returns the pair whose rate converts the country's currency to the salary currency. */
+export function getScoringPair({ countryCode, currency }: Pick<JobTerms, "countryCode" | "currency">): CurrencyPair {
+    return { base: getCountry(countryCode).currency, quote: currency };
+}
+
+/** `rate` is that of `getScoringPair`, and is undefined while it is unknown. */
 export function scoreJob(terms: JobTerms, rate: number | undefined): Pick<JobEvaluation, "pppFactor" | "score"> {
     const country = getCountry(terms.countryCode);
     const salaryUnitsPerLocalUnit = country.currency === terms.currency ? 1 : rate;

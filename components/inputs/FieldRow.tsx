@@ -9,9 +9,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
     if (isCompact) return <Column gap="lg">{children}</Column>;
     return (
         <Row gap="sm" align="flex-start">
-            {Children.map(children, (child) => (
-                <Column grows>{child}</Column>
-            ))}
+            {Children.map(children, (child) => child && <Column grows>{child}</Column>)}
         </Row>
     );
 }

@@ -1,0 +1,1 @@
+export { MeetingCostScreen as default } from "@/components/meetingCost/MeetingCostScreen";

@@ -1,0 +1,1 @@
+export { WorkValueScreen as default } from "@/components/workValue/WorkValueScreen";

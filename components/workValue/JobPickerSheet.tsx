@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Divider } from "@/components/ui/Divider";
+import { List } from "@/components/ui/List";
+import { ListRow } from "@/components/ui/ListRow";
+import { QueryView } from "@/components/ui/QueryView";
+import { Sheet } from "@/components/ui/Sheet";
+import { useJobEvaluations } from "@/hooks/useJobEvaluations";
+
+import { useHomePrices } from "./useHomePrices";
+
+interface JobPickerSheetProps {
+    /** The job that the selected one is compared with. */
+    excludedId: string;
+    onSelect: (id: string) => void;
+    onClose: () => void;
+}
+
+export function JobPickerSheet({ excludedId, onSelect, onClose }: JobPickerSheetProps): ReactElement {
+    const { t } = useTranslation();
+    const { formatScore } = useHomePrices();
+    const evaluationsQuery = useJobEvaluations();
+
+    function selectJob(id: string): void {
+        onClose();
+        onSelect(id);
+    }
+
+    return (
+        <Sheet title={t("workValue.compare.pickJob")} scrolls={false} onClose={onClose}>
+            <QueryView query={evaluationsQuery}>
+                {(evaluations) => (
+                    <List
+                        data={evaluations.filter(({ id }) => id !== excludedId)}
+                        keyExtractor={({ id }) => id}
+                        renderItem={({ item }) => (
+                            <ListRow
+                                label={item.title}
+                                value={formatScore(item.score)}
+                                onPress={() => selectJob(item.id)}
+                            />
+                        )}
+                        ItemSeparatorComponent={Divider}
+                        onEndReached={evaluationsQuery.loadNextPage}
+                    />
+                )}
+            </QueryView>
+        </Sheet>
+    );
+}
