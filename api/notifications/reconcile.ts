@@ -20,7 +20,14 @@ export type ReconcileTrigger = "launch" | "write" | "refresh";
 
 export type NotificationStatus = PermissionStatus | "inexact" | "failed";
 
-const getReconcilerState = memoize((_notifier: Notifier) => ({ mutex: new Mutex(), hasFailed: false }));
+interface ReconcilerState {
+    mutex: Mutex;
+    hasFailed: boolean;
+    /** Whether exact alarms were allowed when the pending notifications were scheduled. */
+    usedExactAlarms?: boolean;
+}
+
+const getReconcilerState = memoize<Notifier, ReconcilerState>(() => ({ mutex: new Mutex(), hasFailed: false }));
 
 function isAwaitingDelivery({ fireAt }: PlannedNotification, now: Date): boolean {
     const delayMs = now.getTime() - Date.parse(fireAt);
@@ -42,7 +49,10 @@ async function applyNotificationPlan(services: Services, trigger: ReconcileTrigg
 
     const planned = isGranted ? plan.notifications : [];
     const plannedIds = new Set(planned.map(({ id }) => id));
-    const scheduledPayloads = new Set(trigger === "launch" ? [] : pending.map((entry) => JSON.stringify(entry)));
+    const state = getReconcilerState(notifier);
+    const usesExactAlarms = await notifier.canScheduleExactAlarms();
+    const reschedulesAll = trigger === "launch" || usesExactAlarms !== state.usedExactAlarms;
+    const scheduledPayloads = new Set(reschedulesAll ? [] : pending.map((entry) => JSON.stringify(entry)));
     // The clock is read again because the permission prompt can stay open for any length of time.
     const now = clock.getCurrentTime();
     const obsolete = pending.filter((entry) => !plannedIds.has(entry.id) && !isAwaitingDelivery(entry, now));
@@ -53,6 +63,7 @@ async function applyNotificationPlan(services: Services, trigger: ReconcileTrigg
     await notifier.setLanguage(plan.language);
     await Promise.all(obsolete.map(({ id }) => notifier.cancelNotification(id)));
     await Promise.all(missing.map((entry) => notifier.scheduleNotification(entry)));
+    state.usedExactAlarms = usesExactAlarms;
     await notifier.setCountdown(isGranted ? plan.countdown : null);
 }
 

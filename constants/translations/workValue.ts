@@ -39,8 +39,8 @@ export const workValue = defineMessages({
             deductionPct: "Tax and other deductions",
         },
         ratings: {
-            envScore: { 1: "Draining", 2: "Poor", 3: "Decent", 4: "Pleasant", 5: "Excellent" },
-            teamScore: { 1: "Toxic", 2: "Tense", 3: "Civil", 4: "Supportive", 5: "Inspiring" },
+            envScore: { "1": "Draining", "2": "Poor", "3": "Decent", "4": "Pleasant", "5": "Excellent" },
+            teamScore: { "1": "Toxic", "2": "Tense", "3": "Civil", "4": "Supportive", "5": "Inspiring" },
         },
         rating: "{{rating}} of 5 · {{word}}",
         result: {
@@ -132,8 +132,8 @@ export const workValue = defineMessages({
             deductionPct: "个税及其他扣除",
         },
         ratings: {
-            envScore: { 1: "很糟", 2: "较差", 3: "还行", 4: "舒适", 5: "极好" },
-            teamScore: { 1: "内耗", 2: "紧张", 3: "客气", 4: "互助", 5: "出色" },
+            envScore: { "1": "很糟", "2": "较差", "3": "还行", "4": "舒适", "5": "极好" },
+            teamScore: { "1": "内耗", "2": "紧张", "3": "客气", "4": "互助", "5": "出色" },
         },
         rating: "{{rating}} / 5 · {{word}}",
         result: {
