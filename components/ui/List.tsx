@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GUTTER, SPACING } from "@/constants/layout";
@@ -10,7 +10,7 @@ export function CardGap(): ReactElement {
 }
 
 /** A virtualized list that fills a Screen or Sheet with `scrolls={false}`, and scrolls from edge to edge. */
-export function List<Item>(listProps: FlashListProps<Item>): ReactElement {
+export function List<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
     return (
         <View style={styles.container}>
             <FlashList
