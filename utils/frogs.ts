@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { dayKeySchema, idSchema, titleSchema } from "./fieldSchemas";
+import { createId } from "./ids";
 
 export const FROG_PERIODS = ["day", "week"] as const;
 export const FROG_SLOTS = [1, 2, 3];
@@ -24,3 +25,19 @@ export const frogSchema = z
 
 export type Frog = z.infer<typeof frogSchema>;
 export type FrogPeriod = Frog["period"];
+export type EventLink = Pick<Frog, "eventId" | "occurrenceKey">;
+
+export function createEmptyFrog(period: FrogPeriod, periodKey: string, slot: number): Frog {
+    return { id: createId(), period, periodKey, slot, text: "", eventId: null, occurrenceKey: null, done: false };
+}
+
+/** Returns the lowest slot that none of `frogs` occupies, or undefined if all are taken. */
+export function findFreeSlot(frogs: Frog[]): number | undefined {
+    return FROG_SLOTS.find((slot) => frogs.every((frog) => frog.slot !== slot));
+}
+
+/** Returns the unfinished `previousFrogs` that can still be added to `currentFrogs`. */
+export function listCarryOverCandidates(previousFrogs: Frog[], currentFrogs: Frog[]): Frog[] {
+    if (findFreeSlot(currentFrogs) === undefined) return [];
+    return previousFrogs.filter(({ done, text }) => !done && currentFrogs.every((frog) => frog.text !== text));
+}

@@ -1,12 +1,24 @@
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { addMinutes } from "date-fns/addMinutes";
 import * as z from "zod";
 
 import { MINUTE_MS } from "@/constants/time";
 
 import { idSchema, instantSchema, shortTextSchema } from "./fieldSchemas";
+import { createId } from "./ids";
+import { getFocusCountdown, getRemainingMs } from "./pomodoroTimer";
+import type { Settings } from "./settings";
 
 const MAX_SESSION_MIN = 180;
-
-export const POMODORO_STATES = ["running", "paused", "completed", "abandoned"] as const;
+const SESSIONS_PER_LONG_BREAK = 4;
+const POMODORO_STATES = ["running", "paused", "completed", "abandoned"] as const;
+const ACTION_SOURCE_STATES: Record<SessionAction, PomodoroSession["state"][]> = {
+    pause: ["running"],
+    resume: ["paused"],
+    abandon: ["running", "paused"],
+    addDistraction: ["running", "paused"],
+    skipBreak: ["completed"],
+};
 
 export const pomodoroSessionSchema = z
     .object({
@@ -39,3 +51,61 @@ export const pomodoroSessionSchema = z
     .refine(({ state, remainingMs }) => (state === "paused") === (remainingMs !== null), { path: ["remainingMs"] });
 
 export type PomodoroSession = z.infer<typeof pomodoroSessionSchema>;
+
+/** The frog or event occurrence that a session is attached to. */
+export type TaskReference = Pick<PomodoroSession, "frogId" | "eventId" | "occurrenceKey">;
+export type FocusTask = TaskReference & Pick<PomodoroSession, "title">;
+export type SessionAction = "pause" | "resume" | "abandon" | "addDistraction" | "skipBreak";
+
+export const NO_TASK: FocusTask = { title: "", frogId: null, eventId: null, occurrenceKey: null };
+
+export function isSameTask(first: TaskReference, second: TaskReference): boolean {
+    return (
+        first.frogId === second.frogId &&
+        first.eventId === second.eventId &&
+        first.occurrenceKey === second.occurrenceKey
+    );
+}
+
+/** `completedCount` is the number of sessions already completed on the day of `now`. */
+export function createSession(task: FocusTask, settings: Settings, completedCount: number, now: Date): PomodoroSession {
+    const longBreak = (completedCount + 1) % SESSIONS_PER_LONG_BREAK === 0;
+    return {
+        ...task,
+        id: createId(),
+        start: now.toISOString(),
+        plannedMin: settings.focusMin,
+        actualMin: 0,
+        distractions: 0,
+        state: "running",
+        endsAt: addMinutes(now, settings.focusMin).toISOString(),
+        remainingMs: null,
+        breakMin: longBreak ? settings.longBreakMin : settings.breakMin,
+        longBreak,
+    };
+}
+
+/** Returns `session` unchanged if `action` does not apply to its state, as after a double tap. */
+export function applySessionAction(session: PomodoroSession, action: SessionAction, now: Date): PomodoroSession {
+    if (!ACTION_SOURCE_STATES[action].includes(session.state)) return session;
+    const remainingMs = getRemainingMs(getFocusCountdown(session), now);
+    switch (action) {
+        case "pause":
+            return { ...session, state: "paused", endsAt: null, remainingMs };
+        case "resume":
+            return {
+                ...session,
+                state: "running",
+                endsAt: addMilliseconds(now, remainingMs).toISOString(),
+                remainingMs: null,
+            };
+        case "abandon": {
+            const actualMin = session.plannedMin - remainingMs / MINUTE_MS;
+            return { ...session, state: "abandoned", actualMin, endsAt: now.toISOString(), remainingMs: null };
+        }
+        case "addDistraction":
+            return { ...session, distractions: session.distractions + 1 };
+        case "skipBreak":
+            return { ...session, breakMin: 0 };
+    }
+}

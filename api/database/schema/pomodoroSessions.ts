@@ -5,6 +5,7 @@ import type { PomodoroSession } from "@/utils/pomodoro";
 
 /** SQLite uses a partial index only if the query repeats its condition with the same literals. */
 export const IS_ACTIVE_SESSION = sql`state in ('running', 'paused')`;
+export const IS_FINISHED_SESSION = sql`state in ('completed', 'abandoned')`;
 
 export const pomodoroSessions = sqliteTable(
     "pomodoro_sessions",

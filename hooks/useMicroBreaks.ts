@@ -1,0 +1,86 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { countBreaks, logBreak } from "@/api/microBreaks/logs";
+import { getNextBreak } from "@/api/microBreaks/schedule";
+import {
+    getBreakSettings,
+    setBreaksEnabled,
+    setBreaksPaused,
+    snoozeBreak,
+    updateBreakSettings,
+} from "@/api/microBreaks/settings";
+import {
+    BREAK_SNOOZE_MIN,
+    type BreakLog,
+    type BreakSettings,
+    type Exercise,
+    type PlannedBreak,
+} from "@/utils/microBreaks";
+import { getPeriodRange } from "@/utils/periods";
+
+import { createQueryKey, type Resource } from "./queryKeys";
+import { showToast } from "./toasts";
+import { useClockValue, useToday } from "./useClock";
+import { useRead } from "./useRead";
+import { useWrite, type Write } from "./useWrite";
+
+const SCHEDULE_RESOURCES: Resource[] = ["breakSettings", "events", "pomodoroSessions"];
+
+/** Calls `refetch` when the ISO instant `expiresAt` passes. */
+function useRefetchAt(expiresAt: string | null | undefined, refetch: () => unknown): void {
+    const hasExpired = useClockValue((now) => (expiresAt ? expiresAt <= now.toISOString() : false));
+    useEffect(() => {
+        if (hasExpired) refetch();
+    }, [hasExpired, refetch]);
+}
+
+export function useNextPlannedBreak(): UseQueryResult<PlannedBreak | null> {
+    const query = useRead(createQueryKey(SCHEDULE_RESOURCES, "nextPlannedBreak"), getNextBreak);
+    useRefetchAt(query.data?.at, query.refetch);
+    return query;
+}
+
+/** The data is the ISO instant of the next break, or null if none is planned. */
+export function useNextBreak(): UseQueryResult<string | null> {
+    const query = useRead(
+        createQueryKey(SCHEDULE_RESOURCES, "nextBreak"),
+        async (services) => (await getNextBreak(services))?.at ?? null,
+    );
+    useRefetchAt(query.data, query.refetch);
+    return query;
+}
+
+export function useBreakSettings(): UseQueryResult<BreakSettings> {
+    return useRead(createQueryKey(["breakSettings"], "current"), getBreakSettings);
+}
+
+export function useTodayBreakCount(): UseQueryResult<number> {
+    const range = getPeriodRange("day", useToday());
+    return useRead(createQueryKey(["breakLogs"], "count", range), (services) => countBreaks(services, range));
+}
+
+export function useUpdateBreakSettings(): Write<Partial<BreakSettings>> {
+    return useWrite(updateBreakSettings, ["breakSettings"]);
+}
+
+export function useSetBreaksEnabled(): Write<boolean> {
+    return useWrite(setBreaksEnabled, ["breakSettings"]);
+}
+
+export function useSetBreaksPaused(): Write<boolean> {
+    return useWrite(setBreaksPaused, ["breakSettings"]);
+}
+
+export function useSnoozeBreak(): Write<Exercise> {
+    const { t } = useTranslation();
+    return useWrite(snoozeBreak, ["breakSettings"], () =>
+        showToast(t("microBreak.snoozed", { count: BREAK_SNOOZE_MIN })),
+    );
+}
+
+export function useLogBreak(): Write<Omit<BreakLog, "at">> {
+    const { t } = useTranslation();
+    return useWrite(logBreak, ["breakLogs", "breakSettings"], () => showToast(t("microBreak.logged")));
+}
