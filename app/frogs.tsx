@@ -1,0 +1,1 @@
+export { FrogsScreen as default } from "@/components/frogs/FrogsScreen";

@@ -1,0 +1,1 @@
+export { MicroBreakScreen as default } from "@/components/microBreak/MicroBreakScreen";

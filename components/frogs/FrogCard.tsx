@@ -1,0 +1,61 @@
+import { router } from "expo-router";
+import { PlayIcon } from "phosphor-react-native/src/icons/Play";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { SaveAchievementButton } from "@/components/achievements/SaveAchievementButton";
+import { Card } from "@/components/ui/Card";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { Row } from "@/components/ui/Flex";
+import { IconButton } from "@/components/ui/IconButton";
+import { TaskTitle } from "@/components/ui/TaskTitle";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useSetFrogDone } from "@/hooks/useFrogs";
+import type { Frog } from "@/utils/frogs";
+import { getDayKey } from "@/utils/periods";
+
+import { LinkedEventCaption } from "./LinkedEventCaption";
+
+interface FrogCardProps {
+    frog: Frog;
+    /** The date of the achievement that a finished frog can be saved as. */
+    date: Date;
+    onEdit: () => void;
+}
+
+export function FrogCard({ frog, date, onEdit }: FrogCardProps): ReactElement {
+    const { t } = useTranslation();
+    const setFrogDone = useSetFrogDone();
+    const { id, text, done } = frog;
+    return (
+        <Card style={styles.card}>
+            <Row gap="md">
+                <Checkbox
+                    label={text}
+                    isChecked={done}
+                    onChange={(isChecked) => setFrogDone.mutate({ id, done: isChecked })}
+                />
+                <Touchable aria-label={t("frogs.edit", { text })} onPress={() => onEdit()} style={styles.text}>
+                    <TaskTitle isDone={done}>{text}</TaskTitle>
+                    <LinkedEventCaption link={frog} />
+                </Touchable>
+                {done ? (
+                    <SaveAchievementButton frogId={id} title={text} date={getDayKey(date)} />
+                ) : (
+                    <IconButton
+                        icon={PlayIcon}
+                        label={t("frogs.startFocus", { text })}
+                        onPress={() => router.navigate({ pathname: "/pomodoro", params: { frogId: id } })}
+                    />
+                )}
+            </Row>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingRight: SPACING.md },
+    text: { flex: 1 },
+});

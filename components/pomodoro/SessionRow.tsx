@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column, Row } from "@/components/ui/Flex";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useFormatter } from "@/hooks/useFormatter";
+import type { PomodoroSession } from "@/utils/pomodoro";
+
+interface SessionRowProps {
+    session: PomodoroSession;
+    onPress: () => void;
+}
+
+export function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
+    const { t } = useTranslation();
+    const { formatTime, formatDuration } = useFormatter();
+    const isCompleted = session.state === "completed";
+    const startTime = formatTime(new Date(session.start));
+    const title = session.title || t("pomodoro.focus");
+    const result = isCompleted ? formatDuration(session.actualMin) : t("pomodoro.states.abandoned");
+    const distractions =
+        session.distractions === 0
+            ? t("pomodoro.history.noDistractions")
+            : t("pomodoro.history.distractionCount", { count: session.distractions });
+
+    return (
+        <Touchable aria-label={[startTime, title, result, distractions].join(", ")} onPress={() => onPress()}>
+            <Row gap="md" style={styles.row}>
+                <AppText variant="caption" style={styles.time}>
+                    {startTime}
+                </AppText>
+                <Column grows>
+                    <AppText numberOfLines={2}>{title}</AppText>
+                    <AppText variant="caption">{distractions}</AppText>
+                </Column>
+                <AppText variant={isCompleted ? "figure" : "caption"}>{result}</AppText>
+            </Row>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingVertical: SPACING.md },
+    time: { minWidth: 44, fontVariant: ["tabular-nums"] },
+});
