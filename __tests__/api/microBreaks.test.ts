@@ -8,6 +8,7 @@ import { buildEvent } from "@/test/builders/events";
 import { restartServices } from "@/test/restartServices";
 import { createTestServices } from "@/test/services";
 import { getPeriodRange } from "@/utils/periods";
+import { NO_TASK } from "@/utils/pomodoro";
 
 const TARGET = { kind: "microBreak", exercise: "waistTwist" } as const;
 
@@ -67,7 +68,7 @@ describe("scheduling", () => {
         const services = await enableBreaks();
         await services.clock.setTime("2027-03-12T09:20");
 
-        await startSession(services);
+        await startSession(services, NO_TASK);
 
         expect(listFridayTimes(services)).toEqual(["10:00", "10:30", "11:00", "11:30"]);
     });
@@ -75,7 +76,7 @@ describe("scheduling", () => {
     test("a paused focus session suppresses no break", async () => {
         const services = await enableBreaks();
         await services.clock.setTime("2027-03-12T09:20");
-        await startSession(services);
+        await startSession(services, NO_TASK);
 
         await performSessionAction(services, "pause");
 
@@ -153,7 +154,7 @@ describe("rotation", () => {
     test("a break suppressed by a focus session does not use up an exercise", async () => {
         const services = await enableBreaks();
         await services.clock.setTime("2027-03-12T09:20");
-        await startSession(services);
+        await startSession(services, NO_TASK);
 
         await services.clock.setTime("2027-03-12T09:50");
         await resolveDueSession(services);
@@ -208,7 +209,7 @@ describe("Done and Snooze", () => {
         const services = await enableBreaks();
         await snoozeBreak(services, "waistTwist");
 
-        await startSession(services);
+        await startSession(services, NO_TASK);
 
         expect(listFridayTimes(services)[0]).toBe("09:30");
     });

@@ -24,7 +24,7 @@ const listPendingTimes = ({ notifier }) => notifier.getPendingNotifications().ma
 /** Starts a 25-minute session, by default at 09:00 UTC, and lets `elapsedMin` pass. */
 async function runSession(elapsedMin, options = {}) {
     const services = await createTestServices(options);
-    await startSession(services);
+    await startSession(services, NO_TASK);
     await services.clock.advanceTime(elapsedMin * MINUTE_MS);
     return services;
 }
@@ -83,7 +83,7 @@ describe("state changes", () => {
     test("only one of two simultaneous starts creates a session", async () => {
         const services = await createTestServices();
 
-        const results = await Promise.all([startSession(services), startSession(services)]);
+        const results = await Promise.all([startSession(services, NO_TASK), startSession(services, NO_TASK)]);
 
         expect(results).toMatchObject([{ state: "running" }, null]);
     });
@@ -92,7 +92,7 @@ describe("state changes", () => {
         const services = await runSession(1);
         await performSessionAction(services, "pause");
 
-        expect(await startSession(services)).toBeNull();
+        expect(await startSession(services, NO_TASK)).toBeNull();
     });
 
     test("any sequence of actions and clock changes leaves a valid row", () => {
@@ -148,7 +148,7 @@ describe("breaks and notifications", () => {
         const breakLengths = [];
 
         for (let index = 0; index < 8; index++) {
-            breakLengths.push((await startSession(services)).breakMin);
+            breakLengths.push((await startSession(services, NO_TASK)).breakMin);
             await services.clock.advanceTime(25 * MINUTE_MS);
         }
 
@@ -198,7 +198,7 @@ describe("breaks and notifications", () => {
     test("starting during a break replaces its notification", async () => {
         const services = await runSession(26);
 
-        await startSession(services);
+        await startSession(services, NO_TASK);
 
         expect(listPendingTimes(services)).toEqual(["09:51", "09:56"]);
     });
@@ -252,7 +252,7 @@ describe("history", () => {
 
     test("an active session cannot be deleted", async () => {
         const services = await createTestServices();
-        const session = await startSession(services);
+        const session = await startSession(services, NO_TASK);
 
         await deleteSession(services, session.id);
 

@@ -10,7 +10,6 @@ import { getPeriodRange } from "@/utils/periods";
 import {
     applySessionAction,
     createSession,
-    NO_TASK,
     type PomodoroSession,
     type SessionAction,
     type TaskReference,
@@ -49,7 +48,7 @@ async function updateCurrentSession(db: Executor, action: SessionAction, now: Da
 }
 
 /** Resolves to null, and starts nothing, if a session is already running or paused. */
-export function startSession(services: Services, reference: TaskReference = NO_TASK): Promise<PomodoroSession | null> {
+export function startSession(services: Services, reference: TaskReference): Promise<PomodoroSession | null> {
     return writeTimer(services, async (db, now) => {
         if (await selectActiveSession(db)) return null;
         await updateCurrentSession(db, "skipBreak", now);

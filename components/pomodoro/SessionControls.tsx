@@ -6,11 +6,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
+import { PillButton } from "@/components/ui/PillButton";
 import { useConfirm } from "@/contexts/confirm";
 import { useSessionAction } from "@/hooks/usePomodoro";
 import type { PomodoroSession } from "@/utils/pomodoro";
-
-import { PillButton } from "@/components/ui/PillButton";
 
 /** The controls of a running or paused session. */
 export function SessionControls({ session }: { session: PomodoroSession }): ReactElement {

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
+import { PillButton } from "@/components/ui/PillButton";
 import { useOpenTasks, useSessionAction, useStartSession } from "@/hooks/usePomodoro";
 import { isSameTask, NO_TASK, type TaskReference } from "@/utils/pomodoro";
 
-import { PillButton } from "@/components/ui/PillButton";
 import { TaskSheet } from "./TaskSheet";
 
 interface StartControlsProps {

@@ -2,11 +2,12 @@ import type { Icon } from "phosphor-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
+import { useColors } from "@/hooks/useColors";
+
 import { AppText } from "./AppText";
 import { Row } from "./Flex";
 import { Touchable } from "./Touchable";
-import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
-import { useColors } from "@/hooks/useColors";
 
 interface PillButtonProps {
     icon: Icon;

@@ -1,12 +1,11 @@
-import { addMinutes } from "date-fns/addMinutes";
-import { isWeekend } from "date-fns/isWeekend";
-import { startOfDay } from "date-fns/startOfDay";
-import { startOfMinute } from "date-fns/startOfMinute";
-
 import { upsertSession } from "@/api/pomodoro/history";
 import type { Services } from "@/api/services";
 import { shiftPeriod } from "@/utils/periods";
 import { NO_TASK, type PomodoroSession } from "@/utils/pomodoro";
+import { addMinutes } from "date-fns/addMinutes";
+import { isWeekend } from "date-fns/isWeekend";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfMinute } from "date-fns/startOfMinute";
 
 const HISTORY_DAY_COUNT = 25;
 /** Indexed by the age of the day. */
