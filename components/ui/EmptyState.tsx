@@ -9,24 +9,28 @@ import { AppText } from "./AppText";
 import { Column } from "./Flex";
 import { Glow } from "./Glow";
 
-const GLOW_DIAMETER = 160;
+const REGULAR_LAYOUT = { glowDiameter: 160, iconSize: 72, gap: "xl", paddingBottom: SPACING.xxxl } as const;
+const COMPACT_LAYOUT = { glowDiameter: 88, iconSize: 40, gap: "md", paddingBottom: 0 } as const;
 
 interface EmptyStateProps {
     icon: Icon;
     title: string;
     message: string;
+    /** For an empty section of a screen that has other content. */
+    isCompact?: boolean;
     /** The button for the next step. */
     children?: ReactNode;
 }
 
-export function EmptyState({ icon: StateIcon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon: StateIcon, title, message, isCompact, children }: EmptyStateProps): ReactElement {
     const colors = useColors();
+    const { glowDiameter, iconSize, gap, paddingBottom } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
     return (
-        <Column align="center" justify="center" gap="xl" style={styles.container}>
+        <Column align="center" justify="center" gap={gap} style={[styles.container, { paddingBottom }]}>
             <Column align="center" gap="sm">
-                <Column align="center" justify="center" style={styles.illustration}>
-                    <Glow diameter={GLOW_DIAMETER} opacity={0.16} />
-                    <StateIcon size={72} weight="light" color={colors.accentText} />
+                <Column align="center" justify="center" style={{ width: glowDiameter, height: glowDiameter }}>
+                    <Glow diameter={glowDiameter} opacity={0.16} />
+                    <StateIcon size={iconSize} weight="light" color={colors.accentText} />
                 </Column>
                 <AppText variant="section" role="heading" align="center">
                     {title}
@@ -41,7 +45,6 @@ export function EmptyState({ icon: StateIcon, title, message, children }: EmptyS
 }
 
 const styles = StyleSheet.create({
-    container: { flexGrow: 1, paddingBottom: SPACING.xxxl },
-    illustration: { width: GLOW_DIAMETER, height: GLOW_DIAMETER },
+    container: { flexGrow: 1 },
     message: { maxWidth: 280 },
 });
