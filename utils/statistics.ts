@@ -1,0 +1,65 @@
+import { addHours } from "date-fns/addHours";
+
+import type { ReachedMilestone } from "./achievements";
+import type { TaskCompletion, WorkLifeBalance } from "./eventStatistics";
+import { type DateRange, listDays, type Period } from "./periods";
+import type { DayPart } from "./pomodoroAnalysis";
+
+/** In display order. */
+export const METRICS = [
+    "focus",
+    "balance",
+    "completion",
+    "distractions",
+    "achievements",
+    "learning",
+    "breaks",
+    "meetingCost",
+] as const;
+
+export type Metric = (typeof METRICS)[number];
+
+/** A value in the shown period and in the one before it. */
+export interface Comparison<Value> {
+    current: Value;
+    previous: Value;
+}
+
+/** Totals, and the part of the current total that falls in each bucket. */
+export interface Series extends Comparison<number> {
+    bucketValues: number[];
+}
+
+export interface Statistics {
+    period: Period;
+    range: DateRange;
+    buckets: DateRange[];
+    focusMin: Series;
+    distractions: Series;
+    leastDistractedDayPart: DayPart | null;
+    taskCompletion: Comparison<TaskCompletion>;
+    workLifeBalance: Comparison<WorkLifeBalance>;
+    /** Achievements have no time of day, so these buckets are days in every period. */
+    achievements: Series;
+    /** The number of achievements dated before the end of the period. */
+    cumulativeAchievementCount: number;
+    milestones: ReachedMilestone[];
+    learnedBookmarks: Series;
+    breaks: Series;
+    meetingCosts: (Comparison<number> & { currency: string })[];
+}
+
+function splitRange(range: DateRange, starts: Date[]): DateRange[] {
+    return starts.map((start, index) => ({ start, end: starts[index + 1] ?? range.end }));
+}
+
+export function splitIntoDays(range: DateRange): DateRange[] {
+    return splitRange(range, listDays(range));
+}
+
+/** A day has 23 or 25 hours when daylight saving time changes. */
+export function splitIntoHours(range: DateRange): DateRange[] {
+    const hours: Date[] = [];
+    for (let hour = range.start; hour < range.end; hour = addHours(hour, 1)) hours.push(hour);
+    return splitRange(range, hours);
+}
