@@ -1,11 +1,32 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { getFocusMinutes } from "@/api/statistics/focus";
-import { getPeriodRange } from "@/utils/periods";
+import { getStatistics } from "@/api/statistics/summary";
+import { getPeriodRange, type Period, shiftPeriod } from "@/utils/periods";
+import type { Statistics } from "@/utils/statistics";
 
-import { createQueryKey } from "./queryKeys";
+import { createQueryKey, type Resource } from "./queryKeys";
 import { useToday } from "./useClock";
 import { useRead } from "./useRead";
+
+const STATISTICS_RESOURCES: Resource[] = [
+    "achievements",
+    "bookmarks",
+    "breakLogs",
+    "events",
+    "meetingLogs",
+    "pomodoroSessions",
+];
+
+/** `offset` counts periods from the current one: -1 is the one before. */
+export function useStatistics(period: Period, offset: number): UseQueryResult<Statistics> {
+    const { start } = getPeriodRange(period, shiftPeriod(period, useToday(), offset));
+    return useRead(
+        createQueryKey(STATISTICS_RESOURCES, "statistics", period, start),
+        (services) => getStatistics(services, period, start),
+        { keepsPreviousData: true },
+    );
+}
 
 export function useWeekFocusMinutes(): UseQueryResult<number> {
     const range = getPeriodRange("week", useToday());

@@ -30,23 +30,35 @@ export interface Series extends Comparison<number> {
     bucketValues: number[];
 }
 
-export interface Statistics {
+export interface EventStatistics {
+    taskCompletion: Comparison<TaskCompletion>;
+    workLifeBalance: Comparison<WorkLifeBalance>;
+}
+
+export interface AchievementStatistics {
+    /** An achievement has no time of day, so these buckets are days in every period. */
+    achievements: Series;
+    /** The number of achievements dated before the end of the period. */
+    cumulativeAchievementCount: number;
+    /** The milestones reached in the period. */
+    milestones: ReachedMilestone[];
+}
+
+export interface MeetingCostComparison extends Comparison<number> {
+    currency: string;
+}
+
+export interface Statistics extends EventStatistics, AchievementStatistics {
     period: Period;
     range: DateRange;
+    /** The hours of a day, or the days of a week or month. */
     buckets: DateRange[];
     focusMin: Series;
     distractions: Series;
     leastDistractedDayPart: DayPart | null;
-    taskCompletion: Comparison<TaskCompletion>;
-    workLifeBalance: Comparison<WorkLifeBalance>;
-    /** Achievements have no time of day, so these buckets are days in every period. */
-    achievements: Series;
-    /** The number of achievements dated before the end of the period. */
-    cumulativeAchievementCount: number;
-    milestones: ReachedMilestone[];
     learnedBookmarks: Series;
     breaks: Series;
-    meetingCosts: (Comparison<number> & { currency: string })[];
+    meetingCosts: MeetingCostComparison[];
 }
 
 function splitRange(range: DateRange, starts: Date[]): DateRange[] {
