@@ -1,7 +1,7 @@
 import type { Bookmark } from "@/utils/bookmarks";
 import { createId } from "@/utils/ids";
 
-/** `done` defaults to whether `overrides` has a `doneAt`. */
+/** A `doneAt` makes the bookmark done. It may be any ISO 8601 time; without an offset it is local time. */
 export function buildBookmark(overrides: Partial<Bookmark> = {}): Bookmark {
     return {
         id: createId(),
@@ -10,8 +10,8 @@ export function buildBookmark(overrides: Partial<Bookmark> = {}): Bookmark {
         category: "programming",
         notes: "",
         done: Boolean(overrides.doneAt),
-        doneAt: null,
         createdAt: "2027-01-04T09:00:00.000Z",
         ...overrides,
+        doneAt: overrides.doneAt ? new Date(overrides.doneAt).toISOString() : null,
     };
 }
