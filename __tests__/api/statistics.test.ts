@@ -137,7 +137,7 @@ describe("milestones", () => {
 
 test("meeting costs in different currencies are never added", async () => {
     const services = await createTestServices({ now: "2027-03-05T09:00" });
-    const meeting = { title: "", attendees: 6, hourlyRate: 50, minutes: 90 };
+    const meeting = { title: "", attendees: 6, hourlyRate: 50, minutes: 90, timesPerYear: 1 };
     await logMeeting(services, meeting);
     await services.clock.setTime("2027-03-12T09:00");
     await logMeeting(services, { ...meeting, minutes: 30 });
