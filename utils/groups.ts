@@ -1,0 +1,12 @@
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+}
+
+/** Like Map.groupBy, which Node 20 lacks. */
+export function groupItems<Key, Item>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+    const groups = new Map<Key, Item[]>();
+    for (const item of items) appendToGroup(groups, getKey(item), item);
+    return groups;
+}
