@@ -1,0 +1,65 @@
+import { between, gt, inArray, or, type SQL } from "drizzle-orm";
+
+import type { Executor } from "@/api/database/database";
+import { events, occurrenceStatuses } from "@/api/database/schema/events";
+import { EVENT_COLUMNS, selectEvents } from "@/api/events/rows";
+import { attachStatuses } from "@/utils/calendarFile/statuses";
+import { getContinuationUid, getFileUid } from "@/utils/calendarFile/uids";
+import { CALENDAR_END, type CalendarEvent, type ExpandableEvent, isSeries } from "@/utils/events";
+import { groupItems } from "@/utils/groups";
+import { yieldToEventLoop } from "@/utils/tasks";
+
+const PAGE_SIZE = 250;
+
+/** An event made in the app is exported with its id as its UID. */
+function matchUids(uids: string[]): SQL | undefined {
+    return or(inArray(events.uid, uids), inArray(events.id, uids), inArray(events.seriesId, uids));
+}
+
+async function selectWithStatuses(db: Executor, eventList: CalendarEvent[]): Promise<ExpandableEvent[]> {
+    const seriesIds = eventList.filter(isSeries).map(({ id }) => id);
+    if (seriesIds.length === 0) return eventList;
+    return attachStatuses(
+        eventList,
+        await db.select().from(occurrenceStatuses).where(inArray(occurrenceStatuses.eventId, seriesIds)),
+    );
+}
+
+export async function selectEventsByUid(db: Executor, uids: string[]): Promise<Map<string, ExpandableEvent[]>> {
+    return groupItems(await selectWithStatuses(db, await selectEvents(db, matchUids(uids))), getFileUid);
+}
+
+/** Returns those of `uids` that a stored event has. */
+export async function selectStoredUids(db: Executor, uids: string[]): Promise<Set<string>> {
+    const { id, uid, seriesId } = events;
+    const rows = await db.select({ id, uid, seriesId }).from(events).where(matchUids(uids));
+    return new Set(rows.map(getFileUid));
+}
+
+/** Returns the occurrence keys at which the user has split the imported series `uid`, in ascending order. */
+export async function selectSplitKeys(db: Executor, uid: string): Promise<string[]> {
+    const prefix = getContinuationUid(uid, "");
+    const rows = await db
+        .selectDistinct({ uid: events.uid })
+        .from(events)
+        .where(between(events.uid, prefix, prefix + CALENDAR_END))
+        .orderBy(events.uid);
+    return rows.flatMap((row) => row.uid?.slice(prefix.length) ?? []);
+}
+
+/** Reads a page at a time, so that the interface stays responsive. */
+export async function selectAllEvents(db: Executor): Promise<ExpandableEvent[]> {
+    const allEvents: ExpandableEvent[] = [];
+    for (;;) {
+        const lastId = allEvents.at(-1)?.id ?? "";
+        const page = await db
+            .select(EVENT_COLUMNS)
+            .from(events)
+            .where(gt(events.id, lastId))
+            .orderBy(events.id)
+            .limit(PAGE_SIZE);
+        allEvents.push(...(await selectWithStatuses(db, page)));
+        if (page.length < PAGE_SIZE) return allEvents;
+        await yieldToEventLoop();
+    }
+}

@@ -1,0 +1,82 @@
+import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
+import { CalendarPlusIcon } from "phosphor-react-native/src/icons/CalendarPlus";
+import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
+import { TagIcon } from "phosphor-react-native/src/icons/Tag";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { CalendarPreview } from "@/api/calendarFile";
+import { PickerRow } from "@/components/inputs/PickerRow";
+import { Banner } from "@/components/ui/Banner";
+import { DividedGroup } from "@/components/ui/Divider";
+import { Dot } from "@/components/ui/Dot";
+import { Column } from "@/components/ui/Flex";
+import { HeroFigure } from "@/components/ui/HeroFigure";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { EVENT_CATEGORIES, type EventCategory } from "@/utils/events";
+
+export interface PreviewSummaryProps {
+    preview: CalendarPreview;
+    category: EventCategory;
+    onCategoryChange: (category: EventCategory) => void;
+}
+
+export function PreviewSummary({ preview, category, onCategoryChange }: PreviewSummaryProps): ReactElement {
+    const { t } = useTranslation();
+    const { formatNumber } = useFormatter();
+    const colors = useColors();
+    const { fileName, events, eventCount, seriesCount, storedCount, skipped } = preview;
+    const caption = t("calendarFile.preview.caption", { count: eventCount, fileName });
+    const needsCategory = storedCount < eventCount && events.some(({ hasCategory }) => !hasCategory);
+    useAnnouncement(`${formatNumber(eventCount)} ${caption}`);
+
+    return (
+        <Column gap="xl">
+            <HeroFigure value={formatNumber(eventCount)} caption={caption} />
+            {eventCount === 0 ? (
+                <Banner message={t("calendarFile.preview.empty")} />
+            ) : (
+                <DividedGroup>
+                    <ListRow
+                        icon={CalendarPlusIcon}
+                        label={t("calendarFile.preview.new")}
+                        value={formatNumber(eventCount - storedCount)}
+                    />
+                    {storedCount > 0 && (
+                        <ListRow
+                            icon={ArrowsClockwiseIcon}
+                            label={t("calendarFile.preview.existing")}
+                            caption={t("calendarFile.preview.existingCaption")}
+                            value={formatNumber(storedCount)}
+                        />
+                    )}
+                    {seriesCount > 0 && (
+                        <ListRow
+                            icon={RepeatIcon}
+                            label={t("calendarFile.preview.series")}
+                            value={formatNumber(seriesCount)}
+                        />
+                    )}
+                    {needsCategory && (
+                        <PickerRow
+                            icon={TagIcon}
+                            label={t("calendarFile.preview.category")}
+                            accessory={<Dot color={colors.category[category]} />}
+                            values={EVENT_CATEGORIES}
+                            selectedValue={category}
+                            getLabel={(value) => t(`events.categories.${value}`)}
+                            onChange={onCategoryChange}
+                        />
+                    )}
+                </DividedGroup>
+            )}
+            {skipped.length > 0 && (
+                <Section title={t("calendarFile.skipped.title")} caption={formatNumber(skipped.length)} />
+            )}
+        </Column>
+    );
+}
