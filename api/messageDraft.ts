@@ -21,3 +21,8 @@ export function saveMessageDraft({ database }: Services, input: MessageDraft): P
         if (hasText) await db.insert(messageDraft).values({ ...draft, id: SINGLETON_ID });
     });
 }
+
+/** Returns the deleted draft, which `saveMessageDraft` restores. */
+export function deleteMessageDraft({ database }: Services): Promise<MessageDraft | undefined> {
+    return database.write((db) => db.delete(messageDraft).returning().get());
+}

@@ -1,9 +1,10 @@
 import { desc, eq } from "drizzle-orm";
 
-import { type PhraseTemplate, phraseTemplateSchema } from "@/utils/phrases";
+import { listBuiltInPhrases, type Phrase, type PhraseTemplate, phraseTemplateSchema } from "@/utils/phrases";
 
 import { phraseTemplates } from "./database/schema/phraseTemplates";
 import type { Services } from "./services";
+import { selectLocalization } from "./settings";
 
 /** Returns the user's own phrases, newest first. */
 export function listOwnPhrases({ database }: Services): Promise<PhraseTemplate[]> {
@@ -12,6 +13,15 @@ export function listOwnPhrases({ database }: Services): Promise<PhraseTemplate[]
 
 export function countOwnPhrases({ database }: Services): Promise<number> {
     return database.read((db) => db.$count(phraseTemplates));
+}
+
+/** Finds one of the user's own phrases, or a built-in phrase in the selected language. */
+export function getPhrase(services: Services, id: string): Promise<Phrase | null> {
+    return services.database.read(async (db) => {
+        const ownPhrase = await db.select().from(phraseTemplates).where(eq(phraseTemplates.id, id)).get();
+        const { language } = await selectLocalization(db, services);
+        return ownPhrase ?? listBuiltInPhrases(language).find((phrase) => phrase.id === id) ?? null;
+    });
 }
 
 export async function savePhrase({ database }: Services, input: PhraseTemplate): Promise<void> {

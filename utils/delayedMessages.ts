@@ -67,3 +67,9 @@ export function extendCoolDown(message: DelayedMessage, extraMin: number, now: D
     if (getMessageState(message, now) === "ready") return createQueuedMessage({ ...message, coolMin: extraMin }, now);
     return applyMessageEdit(message, { ...message, coolMin: message.coolMin + extraMin });
 }
+
+/** Puts `incomingBody`, which may be empty, into `draft`. Returns null if that would overwrite other text. */
+export function mergeIntoDraft(draft: MessageDraft, incomingBody: string): MessageDraft | null {
+    if (incomingBody === "" || incomingBody === draft.body) return draft;
+    return draft.body.trim() === "" ? { ...draft, body: incomingBody } : null;
+}

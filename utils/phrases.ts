@@ -48,6 +48,10 @@ export interface PhraseFilter {
     searchText: string;
 }
 
+export function isOwnPhrase(phrase: Phrase): phrase is PhraseTemplate {
+    return "createdAt" in phrase;
+}
+
 /** Returns the phrases in category order. A phrase has the same id in every language. */
 export function listBuiltInPhrases(language: Language): Phrase[] {
     return PHRASE_CATEGORIES.flatMap((category) =>

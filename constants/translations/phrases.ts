@@ -17,6 +17,7 @@ export const phrases = defineMessages({
             apology: "Apologies",
         },
         own: { title: "Your phrases", empty: "None of your own yet. Keep the wording that works for you." },
+        noMatches: { title: "No phrase matches", message: "Try another word, or add the phrase you had in mind." },
         fill: { compose: "Open in composer", duplicate: "Edit a copy" },
         editor: {
             createTitle: "New phrase",
@@ -44,6 +45,7 @@ export const phrases = defineMessages({
             apology: "道歉",
         },
         own: { title: "我的话术", empty: "还没有自己的话术。把用着顺手的说法存下来吧。" },
+        noMatches: { title: "没有找到相关话术", message: "换个词试试，或者自己添加一条。" },
         fill: { compose: "写成消息", duplicate: "创建副本并编辑" },
         editor: {
             createTitle: "新建话术",

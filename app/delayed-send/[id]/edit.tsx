@@ -1,0 +1,1 @@
+export { EditMessageScreen as default } from "@/components/delayedSend/EditMessageScreen";

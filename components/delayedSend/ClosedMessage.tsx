@@ -1,0 +1,47 @@
+import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { DeleteButton } from "@/components/ui/DeleteButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { navigateBack } from "@/hooks/navigation";
+import { useDeleteMessage } from "@/hooks/useDelayedMessages";
+import { useMessageStatus } from "@/hooks/useMessageStatus";
+import { useSharing } from "@/hooks/useSharing";
+import type { DelayedMessage } from "@/utils/delayedMessages";
+
+import { openComposer } from "./navigation";
+
+/** The screen of a sent or cancelled message. */
+export function ClosedMessage({ message }: { message: DelayedMessage }): ReactElement {
+    const { t } = useTranslation();
+    const { state, title, timeText } = useMessageStatus(message);
+    const { copyText } = useSharing();
+    const deleteMessage = useDeleteMessage();
+    return (
+        <Screen
+            title={title}
+            actions={
+                <>
+                    <IconButton
+                        icon={CopyIcon}
+                        label={t("delayedSend.detail.copy")}
+                        onPress={() => copyText(message.body)}
+                    />
+                    <DeleteButton onPress={() => deleteMessage.mutate(message.id, { onSuccess: navigateBack })} />
+                </>
+            }
+            footer={<Button label={t("delayedSend.detail.reuse")} onPress={() => openComposer(message.body)} />}>
+            <Section title={t(`delayedSend.states.${state}`)} caption={timeText}>
+                <Card>
+                    <AppText>{message.body}</AppText>
+                </Card>
+            </Section>
+        </Screen>
+    );
+}

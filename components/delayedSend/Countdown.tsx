@@ -1,0 +1,48 @@
+import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt";
+import type { ReactElement } from "react";
+
+import { ProgressBar } from "@/components/charts/ProgressBar";
+import { ProgressRing } from "@/components/charts/ProgressRing";
+import { AppText } from "@/components/ui/AppText";
+import { Column, Row } from "@/components/ui/Flex";
+import { useAnimatedProgress } from "@/hooks/useAnimatedProgress";
+import { useRemainingSeconds } from "@/hooks/useClock";
+import { useColors } from "@/hooks/useColors";
+import type { DelayedMessage } from "@/utils/delayedMessages";
+import { formatTimer } from "@/utils/formatter";
+
+function useCountdown({ dueAt, coolMin }: DelayedMessage): { remainingSeconds: number; progress: number } {
+    const remainingSeconds = useRemainingSeconds(dueAt);
+    return { remainingSeconds, progress: 1 - remainingSeconds / (coolMin * 60) };
+}
+
+export function CountdownBar({ message }: { message: DelayedMessage }): ReactElement {
+    const { remainingSeconds, progress } = useCountdown(message);
+    return (
+        <Row gap="md">
+            <Column grows>
+                <ProgressBar progress={progress} />
+            </Column>
+            <AppText variant="figure" color="accentText">
+                {formatTimer(remainingSeconds)}
+            </AppText>
+        </Row>
+    );
+}
+
+export function CountdownRing({ message }: { message: DelayedMessage }): ReactElement {
+    const colors = useColors();
+    const { remainingSeconds, progress } = useCountdown(message);
+    const animatedProgress = useAnimatedProgress(progress);
+    return (
+        <ProgressRing progress={animatedProgress} color={colors.accent} diameter={168} strokeWidth={11}>
+            {remainingSeconds > 0 ? (
+                <AppText role="timer" variant="largeFigure" maxFontSizeMultiplier={1.2}>
+                    {formatTimer(remainingSeconds)}
+                </AppText>
+            ) : (
+                <PaperPlaneTiltIcon size={56} weight="light" color={colors.accentText} />
+            )}
+        </ProgressRing>
+    );
+}
