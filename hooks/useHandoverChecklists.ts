@@ -11,7 +11,9 @@ import {
     saveChecklist,
     saveChecklistItem,
 } from "@/api/handover/checklists";
-import type { ChecklistProgress, ChecklistSummary, HandoverChecklist } from "@/utils/handover";
+import { listVacationEvents } from "@/api/handover/vacationEvents";
+import type { ChecklistProgress, ChecklistSummary, HandoverChecklist, VacationDates } from "@/utils/handover";
+import type { VacationEvent } from "@/utils/handoverEvents";
 
 import { createQueryKey } from "./queryKeys";
 import { type PagedQuery, usePagedRead, useRead } from "./useRead";
@@ -28,6 +30,12 @@ export function useLatestChecklistProgress(): UseQueryResult<ChecklistProgress |
 
 export function useChecklist(id: string): UseQueryResult<HandoverChecklist | null> {
     return useRead(createQueryKey(["handoverChecklists"], "detail", id), (services) => getChecklist(services, id));
+}
+
+export function useVacationEvents(dates: VacationDates): UseQueryResult<VacationEvent[]> {
+    return useRead(createQueryKey(["events"], "vacation", dates), (services) => listVacationEvents(services, dates), {
+        keepsPreviousData: true,
+    });
 }
 
 export function useSaveChecklist(): Write<HandoverChecklist> {

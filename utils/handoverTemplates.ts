@@ -14,6 +14,10 @@ const ITEM_ASSETS = { en: englishItems, zh: chineseItems };
 /** What a built-in template, one of the user's templates and a checklist have in common. */
 export type TemplateContent = Pick<HandoverTemplate, "id" | "type" | "title" | "items">;
 
+export function isOwnTemplate(template: TemplateContent): template is HandoverTemplate {
+    return "createdAt" in template;
+}
+
 /** The id of a built-in template is its type. */
 export function listBuiltInTemplates(language: Language): TemplateContent[] {
     return HANDOVER_TYPES.map((type) => ({

@@ -9,7 +9,7 @@ const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 /** At up to 4 bytes each, these and the suffix stay below the 255 bytes that file systems allow. */
 const MAX_FILE_STEM_CODE_POINTS = 50;
 
-export function formatVacationDates(
+function formatVacationDates(
     { startDate, endDate }: VacationDates,
     formatter: Formatter,
     style: DateStyle,
@@ -51,4 +51,14 @@ export function getChecklistFileName(title: string, today: Date): string {
     const words = title.normalize("NFC").match(WORD_PATTERN) ?? ["handover"];
     const stem = Array.from(words.join("-")).slice(0, MAX_FILE_STEM_CODE_POINTS).join("");
     return `${stem}-${getDayKey(today)}.txt`;
+}
+
+/** "Vacation · 15 Mar – 26 Mar", or only the type. */
+export function describeChecklist(
+    checklist: Pick<HandoverChecklist, "type"> & VacationDates,
+    t: TFunction,
+    formatter: Formatter,
+): string {
+    const parts = [t(`handover.types.${checklist.type}`), formatVacationDates(checklist, formatter, "dayMonth")];
+    return parts.filter(Boolean).join(" · ");
 }

@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { NotificationBanner } from "@/components/ui/NotificationBanner";
 import { Screen } from "@/components/ui/Screen";
 import { navigateBack } from "@/hooks/navigation";
 import { useQueueMessage } from "@/hooks/useDelayedMessages";
@@ -68,7 +67,6 @@ export function Composer({ initialDraft }: { initialDraft: MessageDraft }): Reac
             title={t("delayedSend.composer.title")}
             actions={headerAction}
             footer={<Button label={t("delayedSend.composer.submit")} onPress={submitForm} />}>
-            <NotificationBanner />
             <MessageFields form={form} coolDownHint={t("delayedSend.composer.createHint")} />
         </Screen>
     );

@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProgressBar } from "@/components/charts/ProgressBar";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { Touchable } from "@/components/ui/Touchable";
+import { ICON_SIZE } from "@/constants/layout";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import type { ChecklistSummary } from "@/utils/handover";
+import { describeChecklist } from "@/utils/handoverText";
+
+import { TYPE_ICONS } from "./typeIcons";
+
+export function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): ReactElement {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const formatter = useFormatter();
+    const { id, type, title, doneCount, itemCount } = checklist;
+    const TypeIcon = TYPE_ICONS[type];
+    return (
+        <Touchable onPress={() => router.navigate({ pathname: "/handover/[id]", params: { id } })}>
+            <Card>
+                <Column gap="sm">
+                    <Row gap="md">
+                        <TypeIcon size={ICON_SIZE.lg} color={colors.accentText} />
+                        <Column grows>
+                            <AppText variant="title" numberOfLines={2}>
+                                {title}
+                            </AppText>
+                            <AppText variant="caption">{describeChecklist(checklist, t, formatter)}</AppText>
+                        </Column>
+                    </Row>
+                    <Row gap="md">
+                        <Column grows>
+                            <ProgressBar progress={doneCount / Math.max(1, itemCount)} />
+                        </Column>
+                        <AppText variant="figure">
+                            {t("common.fraction", { part: doneCount, total: itemCount })}
+                        </AppText>
+                    </Row>
+                </Column>
+            </Card>
+        </Touchable>
+    );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { Row } from "@/components/ui/Flex";
+import { TaskTitle } from "@/components/ui/TaskTitle";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useToday } from "@/hooks/useClock";
+import { useFormatter } from "@/hooks/useFormatter";
+import { createExcerpt } from "@/utils/excerpt";
+import type { ChecklistItem } from "@/utils/handover";
+import { getDayKey, parseDayKey } from "@/utils/periods";
+
+interface ChecklistItemRowProps {
+    item: ChecklistItem;
+    onToggle: (done: boolean) => void;
+    onEdit: () => void;
+}
+
+export function ChecklistItemRow({ item, onToggle, onEdit }: ChecklistItemRowProps): ReactElement {
+    const { t } = useTranslation();
+    const { formatDay } = useFormatter();
+    const today = useToday();
+    const { text, done, owner, dueDate, note } = item;
+    const isOverdue = !done && dueDate !== null && dueDate < getDayKey(today);
+    const dueText =
+        dueDate &&
+        t(isOverdue ? "handover.items.overdue" : "handover.items.due", {
+            date: formatDay(parseDayKey(dueDate), today),
+        });
+    const assignment = [owner, dueText].filter(Boolean).join(" · ");
+    return (
+        <Row gap="md">
+            <Checkbox label={text} isChecked={done} onChange={onToggle} />
+            <Touchable accessibilityHint={t("handover.items.editTitle")} onPress={onEdit} style={styles.texts}>
+                <TaskTitle variant="body" isDone={done}>
+                    {text}
+                </TaskTitle>
+                {assignment ? (
+                    <AppText variant="label" color={isOverdue ? "error" : "secondaryText"}>
+                        {assignment}
+                    </AppText>
+                ) : null}
+                {note ? (
+                    <AppText variant="caption" numberOfLines={2}>
+                        {createExcerpt(note)}
+                    </AppText>
+                ) : null}
+            </Touchable>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    texts: { flex: 1, paddingVertical: SPACING.md },
+});

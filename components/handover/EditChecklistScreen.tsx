@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RecordView } from "@/components/shell/RecordView";
+import { navigateBack } from "@/hooks/navigation";
+import { useChecklist } from "@/hooks/useHandoverChecklists";
+
+import { ChecklistForm } from "./ChecklistForm";
+
+export function EditChecklistScreen(): ReactElement {
+    const { t } = useTranslation();
+    const checklistQuery = useChecklist(String(useLocalSearchParams().id));
+    const title = t("handover.form.editTitle");
+    return (
+        <RecordView title={title} query={checklistQuery}>
+            {(checklist) => <ChecklistForm title={title} initialChecklist={checklist} onSaved={navigateBack} />}
+        </RecordView>
+    );
+}

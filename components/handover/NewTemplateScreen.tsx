@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RecordView } from "@/components/shell/RecordView";
+import { useServices } from "@/contexts/services";
+import { useTemplate } from "@/hooks/useHandoverTemplates";
+import { createTemplate } from "@/utils/handoverTemplates";
+
+import { TemplateForm } from "./TemplateForm";
+
+export function NewTemplateScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { clock } = useServices();
+    const sourceQuery = useTemplate(String(useLocalSearchParams().templateId));
+    const title = t("handover.templates.createTitle");
+    return (
+        <RecordView title={title} query={sourceQuery}>
+            {(source) => (
+                <TemplateForm title={title} initialTemplate={createTemplate(source, clock.getCurrentTime())} />
+            )}
+        </RecordView>
+    );
+}

@@ -1,0 +1,26 @@
+import { defineScenes } from "@/e2e/support/scenes";
+
+defineScenes("phrases", async (app, captureScene) => {
+    const { t, page } = app;
+    const searchBox = app.getControl("searchbox", t("common.search"));
+    await app.openRoute("/phrases");
+    await captureScene("phrases-empty");
+
+    await app.loadSampleData();
+    await captureScene("phrases");
+
+    await searchBox.fill("xylophone");
+    await captureScene("phrases-no-matches");
+
+    await searchBox.clear();
+    await app.getControl("radio", t("phrases.categories.decline")).click();
+    await captureScene("phrases-category");
+
+    await app.pressRow("(No room for more work|手头已经排满)");
+    await page.getByRole("dialog").getByRole("textbox").nth(1).fill("the Q2 budget");
+    await captureScene("phrases-fill");
+
+    await app.pressButton(t("phrases.fill.duplicate"));
+    await app.pressButton(t("common.discard.confirm"));
+    await captureScene("phrases-editor");
+});
