@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { getChecklist, saveChecklist } from "@/api/handover/checklists";
 import { saveEvent } from "@/api/events/save";
+import { getChecklist, saveChecklist } from "@/api/handover/checklists";
 import { listOwnTemplates, saveTemplate } from "@/api/handover/templates";
 import { buildEvent } from "@/test/builders/events";
 import { buildChecklist, buildChecklistItem, buildTemplate } from "@/test/builders/handover";

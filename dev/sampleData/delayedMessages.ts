@@ -1,8 +1,7 @@
-import { subMinutes } from "date-fns/subMinutes";
-
 import { saveMessage } from "@/api/delayedMessages";
 import type { Services } from "@/api/services";
 import { createQueuedMessage, type DelayedMessage, type MessageInput } from "@/utils/delayedMessages";
+import { subMinutes } from "date-fns/subMinutes";
 
 interface SampleMessage extends MessageInput {
     ageMin: number;

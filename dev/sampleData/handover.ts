@@ -1,5 +1,3 @@
-import { addDays } from "date-fns/addDays";
-
 import { saveChecklist } from "@/api/handover/checklists";
 import { saveTemplate } from "@/api/handover/templates";
 import type { Services } from "@/api/services";
@@ -7,6 +5,7 @@ import { selectLocalization } from "@/api/settings";
 import type { ChecklistItem } from "@/utils/handover";
 import { createChecklist, createTemplate, listBuiltInTemplates } from "@/utils/handoverTemplates";
 import { getDayKey } from "@/utils/periods";
+import { addDays } from "date-fns/addDays";
 
 export async function insertSampleData(services: Services): Promise<void> {
     const now = services.clock.getCurrentTime();

@@ -1,8 +1,7 @@
-import { subDays } from "date-fns/subDays";
-
 import { savePhrase } from "@/api/phraseTemplates";
 import type { Services } from "@/api/services";
 import type { Phrase } from "@/utils/phrases";
+import { subDays } from "date-fns/subDays";
 
 const SAMPLE_PHRASES: Phrase[] = [
     {
