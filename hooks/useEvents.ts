@@ -1,8 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
+import { getCategoriesByDay } from "@/api/events/categoriesByDay";
 import { type OccurrenceCompletion, setOccurrenceCompleted } from "@/api/events/completion";
 import { deleteOccurrence, type DeletionTarget, type EventDeletion, restoreDeletion } from "@/api/events/delete";
-import { getCategoriesByDay, getNextOccurrence, getOccurrenceEvent, listOccurrences } from "@/api/events/occurrences";
+import { getNextOccurrence, getOccurrenceEvent, listOccurrences } from "@/api/events/occurrences";
 import { type OccurrenceEdit, saveEvent, saveOccurrence } from "@/api/events/save";
 import type { CategoriesByDay } from "@/utils/categoriesByDay";
 import type { CalendarEvent, Occurrence, OccurrenceFilter, OccurrenceReference } from "@/utils/events";

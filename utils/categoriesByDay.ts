@@ -1,30 +1,46 @@
-import { EVENT_CATEGORIES, type EventCategory, type Occurrence } from "./events";
-import { type DateRange, getDayKey, getPeriodRange, listDays } from "./periods";
+import { DAY_MS } from "@/constants/time";
+
+import { toEpochDay } from "./epochDays";
+import { EVENT_CATEGORIES, type EventCategory } from "./events";
+import { formatEventTime } from "./eventTimes";
+import type { DateRange } from "./periods";
+import { getOffsetReader } from "./timeZones";
 
 /** Has no entry for a day without occurrences. */
 export type CategoriesByDay = Record<string, EventCategory[]>;
 
-/**
- * Returns the categories on each local day of `range` by day key, in the order of EVENT_CATEGORIES. `occurrences` must
- * be sorted by start.
- */
-export function groupCategoriesByDay(occurrences: Occurrence[], range: DateRange): CategoriesByDay {
-    const days = listDays(range).map((day) => ({
-        key: getDayKey(day),
-        start: day.toISOString(),
-        end: getPeriodRange("day", day).end.toISOString(),
-    }));
-    const categoriesByDay: CategoriesByDay = {};
-    for (const category of EVENT_CATEGORIES) {
-        let dayIndex = 0;
-        for (const { allDay, start, end } of occurrences.filter((occurrence) => occurrence.category === category)) {
-            // Each day is visited once: by the first occurrence that reaches it or starts after it.
-            for (let day = days[dayIndex]; day; day = days[++dayIndex]) {
-                const reachesDay = allDay ? end >= day.key : end > day.start || start >= day.start;
-                if (!reachesDay) break;
-                if (allDay ? start <= day.key : start < day.end) (categoriesByDay[day.key] ??= []).push(category);
-            }
+/** The occurrences of one event, reduced to what decides their days. */
+export interface CategorySpans {
+    category: EventCategory;
+    allDay: boolean;
+    /** Event times. */
+    starts: number[];
+    endOffset: number;
+}
+
+/** Returns the categories on each day of `range` in `timeZone` by day key, in the order of EVENT_CATEGORIES. */
+export function groupCategoriesByDay(spanLists: CategorySpans[], range: DateRange, timeZone: string): CategoriesByDay {
+    const getOffset = getOffsetReader(timeZone);
+    const getLocalDay = (instant: number): number => toEpochDay(instant + getOffset(instant));
+    const firstDay = getLocalDay(range.start.getTime());
+    const lastDay = getLocalDay(range.end.getTime() - 1);
+    const categorySets = Array.from({ length: lastDay - firstDay + 1 }, () => new Set<EventCategory>());
+
+    for (const { category, allDay, starts, endOffset } of spanLists) {
+        const getDay = allDay ? toEpochDay : getLocalDay;
+        // A timed end is exclusive: an event that ends at midnight is not on the next day.
+        const lastOffset = allDay ? endOffset : Math.max(0, endOffset - 1);
+        for (const start of starts) {
+            const endDay = Math.min(lastDay, getDay(start + lastOffset));
+            for (let day = Math.max(firstDay, getDay(start)); day <= endDay; day++)
+                categorySets[day - firstDay]?.add(category);
         }
     }
+    const categoriesByDay: CategoriesByDay = {};
+    categorySets.forEach((categories, index) => {
+        const dayKey = formatEventTime((firstDay + index) * DAY_MS, true);
+        if (categories.size > 0)
+            categoriesByDay[dayKey] = EVENT_CATEGORIES.filter((category) => categories.has(category));
+    });
     return categoriesByDay;
 }

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from "@/constants/time";
 
-import type { CalendarEvent, EventTimes, OccurrenceReference, SeriesTiming } from "./events";
-import { moveEvent, type TimeRange } from "./eventTimes";
-import { listSeriesStarts } from "./series";
+import type { CalendarEvent, EventTimes, OccurrenceReference } from "./events";
+import type { TimeRange } from "./eventTimes";
+import { type SeriesExpansion, toSeriesOccurrences } from "./recurrence";
 import { fromLocalWallTime, toLocalWallTime } from "./timeZones";
 
 export const SNOOZE_MS = 10 * MINUTE_MS;
@@ -42,13 +42,13 @@ export function getReminderStartRange(series: ReminderTiming, fireRange: TimeRan
     return { start: toLocalWallTime(fireRange.start) - offset, end: toLocalWallTime(fireRange.end) - offset };
 }
 
-/** Returns the reminders of `series` that fire in `fireRange`, before any exception. */
-export function listSeriesReminders(
-    series: ReminderContent & ReminderTiming & SeriesTiming & { id: string },
-    fireRange: TimeRange,
-): Reminder[] {
-    return listSeriesStarts(series, getReminderStartRange(series, fireRange)).map((startTime) => {
-        const occurrence = moveEvent(series, startTime);
-        return toReminder(occurrence, { eventId: series.id, occurrenceKey: occurrence.start });
-    });
+/** Returns the reminders of the open occurrences of `expansion`. */
+export function toSeriesReminders(expansion: SeriesExpansion): Reminder[] {
+    const { title, allDay, reminderMin, sound, vibrate } = expansion.series;
+    return toSeriesOccurrences(expansion)
+        .filter(({ completed }) => !completed)
+        .map((occurrence) => {
+            const { start, end } = occurrence;
+            return toReminder({ title, allDay, start, end, reminderMin, sound, vibrate }, occurrence);
+        });
 }

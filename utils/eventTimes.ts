@@ -2,6 +2,7 @@ import { DAY_MS } from "@/constants/time";
 
 import { toEpochDay } from "./epochDays";
 import { CALENDAR_END, type EventTimes, type SeriesStart } from "./events";
+import { memoize } from "./memoize";
 import { toInstant, toWallTime } from "./timeZones";
 
 // An event time is Date.parse of a `start`, an `end` or an occurrence key: an instant, or the UTC midnight of a date.
@@ -16,9 +17,13 @@ export interface TimeRange {
     end: number;
 }
 
+const formatDate = memoize((epochDay: number) => new Date(epochDay * DAY_MS).toISOString().slice(0, 10));
+const formatTimeOfDay = memoize((timeOfDay: number) => new Date(timeOfDay).toISOString().slice(10));
+
+/** Returns an ISO instant, or a date if `allDay`. Its halves are cached because `toISOString` is slow. */
 export function formatEventTime(eventTime: number, allDay: boolean): string {
-    const instant = new Date(eventTime).toISOString();
-    return allDay ? instant.slice(0, 10) : instant;
+    const epochDay = toEpochDay(eventTime);
+    return allDay ? formatDate(epochDay) : formatDate(epochDay) + formatTimeOfDay(eventTime - epochDay * DAY_MS);
 }
 
 /** Returns `end` minus `start` in milliseconds, which is 0 for an all-day event of one day. */

@@ -55,6 +55,8 @@ const eventFieldsSchema = z.object({
 
 /** A single event, a series or an override. */
 export type CalendarEvent = z.infer<typeof eventFieldsSchema>;
+/** The fields that lists and reminders read. */
+export type EventSummary = Omit<CalendarEvent, "notes" | "uid">;
 export type EventCategory = CalendarEvent["category"];
 export type EventPriority = CalendarEvent["priority"];
 export type EventTimes = Pick<CalendarEvent, "allDay" | "start" | "end">;

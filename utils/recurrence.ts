@@ -2,12 +2,12 @@ import { DAY_MS } from "@/constants/time";
 
 import { DAYS_PER_WEEK } from "./epochDays";
 import {
+    type EventSummary,
     type EventTimes,
     type ExpandableEvent,
     getEventReference,
     isSeries,
     type Occurrence,
-    overlapsRange,
     type RepeatableEvent,
     type SeriesTiming,
 } from "./events";
@@ -20,36 +20,49 @@ import { toInstant } from "./timeZones";
 const DAYS_PER_YEAR = 365;
 const WEEKS_PER_YEAR = 52;
 
-/** The fields of an event that expansion reads. */
-export type OccurrenceSource = Omit<ExpandableEvent, "reminderMin" | "sound" | "vibrate" | "notes" | "uid">;
+/** The event times that the rule of `series` generates in some range, and the statuses that apply to them. */
+export interface SeriesExpansion {
+    series: EventSummary;
+    starts: number[];
+    statuses: ExpandableEvent["statuses"];
+}
 
 /** Returns the occurrence of a single event or an override. */
-export function toOccurrence(event: OccurrenceSource): Occurrence {
+export function toOccurrence(event: EventSummary): Occurrence {
     const { title, category, priority, allDay, start, end, completed } = event;
     const { eventId, occurrenceKey } = getEventReference(event);
     return { eventId, occurrenceKey, title, category, priority, allDay, start, end, completed };
+}
+
+function getLastDayKey(range: DateRange): string {
+    return getDayKey(new Date(range.end.getTime() - 1));
+}
+
+/** Returns `overlapsRange` for many events: it compares their times as text instead of parsing them. */
+export function createOverlapTest(range: DateRange): (times: EventTimes) => boolean {
+    const firstDay = getDayKey(range.start);
+    const lastDay = getLastDayKey(range);
+    const rangeStart = range.start.toISOString();
+    const rangeEnd = range.end.toISOString();
+    return ({ allDay, start, end }) =>
+        allDay ? start <= lastDay && end >= firstDay : start < rangeEnd && (end > rangeStart || start >= rangeStart);
 }
 
 /** Returns the event times at which an occurrence of `series` must start to overlap `range`. */
 export function getStartRange(series: EventTimes, range: DateRange): TimeRange {
     const endOffset = getEndOffset(series);
     if (!series.allDay) return { start: range.start.getTime() - Math.max(0, endOffset - 1), end: range.end.getTime() };
-    const lastDay = getDayKey(new Date(range.end.getTime() - 1));
-    return { start: Date.parse(getDayKey(range.start)) - endOffset, end: Date.parse(lastDay) + DAY_MS };
+    return { start: Date.parse(getDayKey(range.start)) - endOffset, end: Date.parse(getLastDayKey(range)) + DAY_MS };
 }
 
-function expandSeries(
-    series: OccurrenceSource & SeriesTiming,
-    range: DateRange,
-    overriddenKeys?: Set<string | null>,
-): Occurrence[] {
-    const { id: eventId, title, category, priority, allDay, statuses } = series;
+export function toSeriesOccurrences({ series, starts, statuses }: SeriesExpansion): Occurrence[] {
+    const { id: eventId, title, category, priority, allDay } = series;
     const endOffset = getEndOffset(series);
     const occurrences: Occurrence[] = [];
-    for (const startTime of listSeriesStarts(series, getStartRange(series, range))) {
+    for (const startTime of starts) {
         const start = formatEventTime(startTime, allDay);
         const status = statuses?.[start];
-        if (status === "cancelled" || overriddenKeys?.has(start)) continue;
+        if (status === "cancelled") continue;
         const end = formatEventTime(startTime + endOffset, allDay);
         const completed = status === "completed";
         occurrences.push({ eventId, occurrenceKey: start, title, category, priority, allDay, start, end, completed });
@@ -57,7 +70,8 @@ function expandSeries(
     return occurrences;
 }
 
-function sortOccurrences(occurrences: Occurrence[]): Occurrence[] {
+/** Sorts by start. An all-day occurrence comes before the timed ones of its first day. */
+export function sortOccurrences(occurrences: Occurrence[]): Occurrence[] {
     return occurrences
         .map((occurrence) => {
             const { allDay, start } = occurrence;
@@ -67,32 +81,28 @@ function sortOccurrences(occurrences: Occurrence[]): Occurrence[] {
         .map(({ occurrence }) => occurrence);
 }
 
-/**
- * Returns the occurrences of `events` that overlap the half-open range, with statuses and overrides applied. They are
- * sorted by start, and an all-day occurrence comes before the timed ones of its first day.
- */
-export function expandOccurrences(events: readonly OccurrenceSource[], rangeStart: Date, rangeEnd: Date): Occurrence[] {
+/** Returns the sorted occurrences of `events` that overlap the half-open range, with their exceptions applied. */
+export function expandOccurrences(events: readonly ExpandableEvent[], rangeStart: Date, rangeEnd: Date): Occurrence[] {
     const range = { start: rangeStart, end: rangeEnd };
-    // Comparing text rejects most events without parsing their times. The margins cover any zone offset.
-    const earliestEnd = formatEventTime(rangeStart.getTime() - DAY_MS, true);
-    const latestStart = formatEventTime(rangeEnd.getTime() + DAY_MS, false);
-
+    const isInRange = createOverlapTest(range);
     const occurrences: Occurrence[] = [];
-    const seriesList: (OccurrenceSource & SeriesTiming)[] = [];
+    const seriesList: (ExpandableEvent & SeriesTiming)[] = [];
     const overriddenKeys = new Map<string, Set<string | null>>();
     for (const event of events) {
         if (isSeries(event)) seriesList.push(event);
-        else if (event.end >= earliestEnd && event.start <= latestStart && overlapsRange(event, range))
-            occurrences.push(toOccurrence(event));
+        else if (isInRange(event)) occurrences.push(toOccurrence(event));
         if (event.seriesId !== null)
             overriddenKeys.set(
                 event.seriesId,
                 (overriddenKeys.get(event.seriesId) ?? new Set<string | null>()).add(event.recurrenceId),
             );
     }
-    const seriesOccurrences = seriesList.flatMap((series) =>
-        expandSeries(series, range, overriddenKeys.get(series.id)),
-    );
+    const seriesOccurrences = seriesList.flatMap((series) => {
+        const starts = listSeriesStarts(series, getStartRange(series, range));
+        const generated = toSeriesOccurrences({ series, starts, statuses: series.statuses });
+        const keys = overriddenKeys.get(series.id);
+        return keys ? generated.filter(({ occurrenceKey }) => !keys.has(occurrenceKey)) : generated;
+    });
     return sortOccurrences(occurrences.concat(seriesOccurrences));
 }
 

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/constants/time";
 
 import { DAYS_PER_WEEK, getEpochMonth, getWeekday, getWeekStart, MONTHS_PER_YEAR, toEpochDay } from "./epochDays";
 import type { RecurrenceRule } from "./recurrenceRule";
-import { includesPosition, listMatchingDays } from "./ruleDays";
+import { type DayFilter, includesPosition, listMatchingDays, listOrdinalsByWeekday } from "./ruleDays";
 
 const EVERY_HOUR = Array.from({ length: 24 }, (_, hour) => hour);
 const MAX_PERIOD_DAYS: Partial<Record<RecurrenceRule["FREQ"], number>> = { WEEKLY: 7, MONTHLY: 31, YEARLY: 366 };
@@ -11,15 +11,14 @@ const MAX_PERIOD_DAYS: Partial<Record<RecurrenceRule["FREQ"], number>> = { WEEKL
  * The wall times that a rule selects, without a first or a last one. A date is tested by arithmetic on its period's
  * index, so listing a range costs the same at any distance from `anchorTime`.
  */
-export interface RulePattern {
-    /** Includes the date parts that RFC 5545 takes from DTSTART. */
-    rule: RecurrenceRule;
+export interface RulePattern extends DayFilter {
     /** The wall time of DTSTART, from whose period INTERVAL counts. */
     anchorTime: number;
     /** Milliseconds after midnight, in order. */
     timesOfDay: number[];
 }
 
+/** Adds the date parts that RFC 5545 takes from DTSTART if `rule` omits them. */
 function addImpliedParts(rule: RecurrenceRule, anchor: Date): RecurrenceRule {
     const weekday = getWeekday(toEpochDay(anchor.getTime()));
     if (rule.FREQ !== "MONTHLY" && rule.FREQ !== "YEARLY") {
@@ -52,9 +51,15 @@ function listTimesOfDay(rule: RecurrenceRule, anchor: Date): number[] {
     return combineOffsets(rule.BYHOUR ?? EVERY_HOUR, HOUR_MS, selectPositions(timesOfHour, rule.BYSETPOS));
 }
 
-export function createRulePattern(rule: RecurrenceRule, anchorTime: number): RulePattern {
+export function createRulePattern(writtenRule: RecurrenceRule, anchorTime: number): RulePattern {
     const anchor = new Date(anchorTime);
-    return { rule: addImpliedParts(rule, anchor), anchorTime, timesOfDay: listTimesOfDay(rule, anchor) };
+    const rule = addImpliedParts(writtenRule, anchor);
+    return {
+        rule,
+        anchorTime,
+        ordinalsByWeekday: listOrdinalsByWeekday(rule),
+        timesOfDay: listTimesOfDay(rule, anchor),
+    };
 }
 
 /** Consecutive hours, days, weeks, months or years, as FREQ selects, have consecutive indexes. */
@@ -73,15 +78,12 @@ function getPeriodIndex(rule: RecurrenceRule, wallTime: number): number {
     }
 }
 
-function listCandidateTimes(
-    { rule, anchorTime, timesOfDay }: RulePattern,
-    firstDay: number,
-    lastDay: number,
-): number[] {
+function listCandidateTimes(pattern: RulePattern, firstDay: number, lastDay: number): number[] {
+    const { rule, anchorTime, timesOfDay } = pattern;
     const times: number[] = [];
-    for (const day of listMatchingDays(rule, firstDay, lastDay)) {
-        for (const timeOfDay of timesOfDay) times.push(day * DAY_MS + timeOfDay);
-    }
+    listMatchingDays(pattern, firstDay, lastDay).forEach((day) => {
+        timesOfDay.forEach((timeOfDay) => times.push(day * DAY_MS + timeOfDay));
+    });
     if (rule.INTERVAL === 1) return times;
     const anchorIndex = getPeriodIndex(rule, anchorTime);
     return times.filter((time) => (getPeriodIndex(rule, time) - anchorIndex) % rule.INTERVAL === 0);

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@/constants/time";
+import { DAY_MS, HOUR_MS } from "@/constants/time";
 
 import { DAYS_PER_WEEK, toEpochDay } from "./epochDays";
 import type { SeriesTiming } from "./events";
@@ -6,7 +6,10 @@ import { CALENDAR_END_TIME, getSeriesZone, getStartWallTime, listSearchRanges, t
 import { memoize } from "./memoize";
 import { parseRule, type RecurrenceRule } from "./recurrenceRule";
 import { createRulePattern, listPatternTimes, type RulePattern } from "./rulePattern";
-import { toInstant } from "./timeZones";
+import { toInstant, toWallTime } from "./timeZones";
+
+/** The most that daylight saving time moves a clock. */
+const MAX_TRANSITION_MS = 2 * HOUR_MS;
 
 interface CompiledSeries {
     pattern: RulePattern;
@@ -65,15 +68,18 @@ function findLastStart(pattern: RulePattern, firstStart: number, timeZone: strin
     return Math.max(firstStart, Math.min(countLimit, untilLimit, CALENDAR_END_TIME - 1));
 }
 
-const compileSerializedSeries = memoize((serializedTiming: string): CompiledSeries => {
-    const timing: SeriesTiming = JSON.parse(serializedTiming);
-    const pattern = createSeriesPattern(timing);
-    const firstStart = Date.parse(timing.start);
-    return { pattern, firstStart, lastStart: findLastStart(pattern, firstStart, getSeriesZone(timing)) };
-});
+const compiledSeriesByTiming = new Map<string, CompiledSeries>();
 
-function compileSeries({ allDay, start, timeZone, recurrenceRule }: SeriesTiming): CompiledSeries {
-    return compileSerializedSeries(JSON.stringify({ allDay, start, timeZone, recurrenceRule }));
+function compileSeries(series: SeriesTiming): CompiledSeries {
+    const cacheKey = `${series.start} ${series.timeZone} ${series.recurrenceRule}`;
+    const cached = compiledSeriesByTiming.get(cacheKey);
+    if (cached) return cached;
+
+    const pattern = createSeriesPattern(series);
+    const firstStart = Date.parse(series.start);
+    const compiled = { pattern, firstStart, lastStart: findLastStart(pattern, firstStart, getSeriesZone(series)) };
+    compiledSeriesByTiming.set(cacheKey, compiled);
+    return compiled;
 }
 
 /** Returns an event time after which `series` starts no occurrence. */
@@ -92,8 +98,9 @@ export function listSeriesStarts(series: SeriesTiming, range: TimeRange): number
     const starts = earliest === firstStart ? [firstStart] : [];
     const timeZone = getSeriesZone(series);
     let previousStart = starts[0] ?? earliest - 1;
-    // A wall time is less than a day from its instant.
-    for (const wallTime of listPatternTimes(pattern, toEpochDay(earliest) - 1, toEpochDay(latest) + 1)) {
+    const firstDay = toEpochDay(toWallTime(earliest, timeZone) - MAX_TRANSITION_MS);
+    const lastDay = toEpochDay(toWallTime(latest, timeZone) + MAX_TRANSITION_MS);
+    for (const wallTime of listPatternTimes(pattern, firstDay, lastDay)) {
         const start = toInstant(wallTime, timeZone);
         if (start > latest) break;
         // An hour that a transition skips gives the same instant as the hour after it.

@@ -34,21 +34,36 @@ function readZoneOffset(instant: number, timeZone: string): number {
     return date + Date.UTC(1970, 0, 1, getField("hour"), getField("minute"), getField("second")) - instant;
 }
 
-// Each Intl call on Hermes crosses into Java or Objective-C, so a zone is read once per interval, not per occurrence.
-const getIntervalCache = memoize((timeZone: string) => {
+/** Returns the first second of the interval from `start` at which the offset is no longer `offsetBefore`. */
+function findTransition(start: number, offsetBefore: number, timeZone: string): number {
+    let low = start;
+    let high = start + INTERVAL_MS;
+    while (high - low > SECOND_MS) {
+        const middle = Math.floor((low + high) / 2 / SECOND_MS) * SECOND_MS;
+        if (readZoneOffset(middle, timeZone) === offsetBefore) low = middle;
+        else high = middle;
+    }
+    return high;
+}
+
+/**
+ * Returns `getZoneOffset` for one zone. Each Intl call on Hermes crosses into Java or Objective-C, so the zone is read
+ * once per interval, not once per instant.
+ */
+export const getOffsetReader = memoize((timeZone: string): ((instant: number) => number) => {
+    if (timeZone === "UTC") return () => 0;
     const getBoundaryOffset = memoize((index: number) => readZoneOffset(index * INTERVAL_MS, timeZone));
-    return memoize((index: number): OffsetInterval => {
+    const getInterval = memoize((index: number): OffsetInterval => {
         const offsetBefore = getBoundaryOffset(index);
         const offsetAfter = getBoundaryOffset(index + 1);
-        let low = index * INTERVAL_MS;
-        let high = low + INTERVAL_MS;
-        while (offsetBefore !== offsetAfter && high - low > SECOND_MS) {
-            const middle = Math.floor((low + high) / 2 / SECOND_MS) * SECOND_MS;
-            if (readZoneOffset(middle, timeZone) === offsetBefore) low = middle;
-            else high = middle;
-        }
-        return { offsetBefore, transition: high, offsetAfter };
+        const hasTransition = offsetBefore !== offsetAfter;
+        const transition = hasTransition ? findTransition(index * INTERVAL_MS, offsetBefore, timeZone) : Infinity;
+        return { offsetBefore, transition, offsetAfter };
     });
+    return (instant) => {
+        const interval = getInterval(Math.floor(instant / INTERVAL_MS));
+        return instant < interval.transition ? interval.offsetBefore : interval.offsetAfter;
+    };
 });
 
 /** Returns true if the device knows the IANA zone `timeZone`. */
@@ -63,9 +78,7 @@ export function isValidTimeZone(timeZone: string): boolean {
 
 /** Returns the milliseconds by which `timeZone` is ahead of UTC at `instant`. */
 export function getZoneOffset(instant: number, timeZone: string): number {
-    if (timeZone === "UTC") return 0;
-    const interval = getIntervalCache(timeZone)(Math.floor(instant / INTERVAL_MS));
-    return instant < interval.transition ? interval.offsetBefore : interval.offsetAfter;
+    return getOffsetReader(timeZone)(instant);
 }
 
 export function toWallTime(instant: number, timeZone: string): number {
@@ -74,10 +87,11 @@ export function toWallTime(instant: number, timeZone: string): number {
 
 /** As in RFC 5545, a skipped or repeated `wallTime` is read with the offset before the transition. */
 export function toInstant(wallTime: number, timeZone: string): number {
-    const offsetBefore = getZoneOffset(wallTime - DAY_MS, timeZone);
-    const offsetAfter = getZoneOffset(wallTime - offsetBefore, timeZone);
+    const getOffset = getOffsetReader(timeZone);
+    const offsetBefore = getOffset(wallTime - DAY_MS);
+    const offsetAfter = getOffset(wallTime - offsetBefore);
     if (offsetAfter === offsetBefore) return wallTime - offsetBefore;
-    const isSkipped = getZoneOffset(wallTime - offsetAfter, timeZone) !== offsetAfter;
+    const isSkipped = getOffset(wallTime - offsetAfter) !== offsetAfter;
     return wallTime - (isSkipped ? offsetBefore : offsetAfter);
 }
 

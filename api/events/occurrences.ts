@@ -3,7 +3,6 @@ import { and } from "drizzle-orm";
 import type { Executor } from "@/api/database/database";
 import { occurrenceStatuses } from "@/api/database/schema/events";
 import type { Services } from "@/api/services";
-import { type CategoriesByDay, groupCategoriesByDay } from "@/utils/categoriesByDay";
 import {
     type CalendarEvent,
     getOccurrenceRange,
@@ -13,29 +12,39 @@ import {
 } from "@/utils/events";
 import { listSearchRanges, moveEvent } from "@/utils/eventTimes";
 import type { DateRange } from "@/utils/periods";
-import { expandOccurrences, getStartRange, hasOccurrenceKey, toOccurrence } from "@/utils/recurrence";
+import {
+    createOverlapTest,
+    getStartRange,
+    hasOccurrenceKey,
+    sortOccurrences,
+    toOccurrence,
+    toSeriesOccurrences,
+} from "@/utils/recurrence";
 
-import { matchFilter, matchSeries, matchSingleEvents, selectEventFields, selectStatuses } from "./rangeQueries";
-import { EVENT_COLUMNS, matchOverride, matchStatus, selectEvent, selectEvents } from "./rows";
+import { matchFilter, matchSeries, matchSingleEvents, matchUnfinishedSeries } from "./rangeConditions";
+import { matchOverride, matchStatus, selectEvent, selectEvents } from "./rows";
+import { selectEventSummaries, selectSeriesExpansions, selectSeriesSummaries, type SeriesSummary } from "./summaries";
 
-const { reminderMin, sound, vibrate, notes, uid, ...SOURCE_COLUMNS } = EVENT_COLUMNS;
+async function selectWithSeries(
+    db: Executor,
+    seriesList: SeriesSummary[],
+    range: DateRange,
+    filter: OccurrenceFilter = {},
+): Promise<Occurrence[]> {
+    const singleEvents = await selectEventSummaries(db, and(matchSingleEvents(range), matchFilter(filter)));
+    const singleOccurrences = singleEvents.filter(createOverlapTest(range)).map(toOccurrence);
+    const expansions = await selectSeriesExpansions(db, seriesList, (series) => getStartRange(series, range));
+    return sortOccurrences(singleOccurrences.concat(expansions.flatMap(toSeriesOccurrences)));
+}
 
-/** Returns the occurrences that overlap `range`, sorted as by `expandOccurrences`. */
+/** Returns the occurrences that overlap `range`, sorted by start. */
 export async function selectOccurrences(
     db: Executor,
     range: DateRange,
     filter: OccurrenceFilter = {},
 ): Promise<Occurrence[]> {
-    const timeRange = { start: range.start.getTime(), end: range.end.getTime() };
-    const singleEvents = await selectEventFields(
-        db,
-        SOURCE_COLUMNS,
-        and(matchSingleEvents(timeRange), matchFilter(filter)),
-    );
-    const seriesList = await selectEventFields(db, SOURCE_COLUMNS, and(matchSeries(timeRange), matchFilter(filter)));
-    const statuses = await selectStatuses(db, seriesList, (series) => getStartRange(series, range));
-    const expandableSeries = seriesList.map((series) => ({ ...series, statuses: statuses.get(series.id) }));
-    return expandOccurrences([...singleEvents, ...expandableSeries], range.start, range.end);
+    const seriesList = await selectSeriesSummaries(db, and(matchSeries(range), matchFilter(filter)));
+    return selectWithSeries(db, seriesList, range, filter);
 }
 
 /**
@@ -66,8 +75,9 @@ export async function selectOccurrence(db: Executor, reference: OccurrenceRefere
 
 /** Returns the first open occurrence that starts at or after `now`. */
 export async function selectNextOccurrence(db: Executor, now: Date): Promise<Occurrence | null> {
+    const seriesList = await selectSeriesSummaries(db, matchUnfinishedSeries(now));
     for (const { start, end } of listSearchRanges(now.getTime())) {
-        const occurrences = await selectOccurrences(db, { start: new Date(start), end: new Date(end) });
+        const occurrences = await selectWithSeries(db, seriesList, { start: new Date(start), end: new Date(end) });
         const next = occurrences.find(
             (occurrence) => !occurrence.completed && getOccurrenceRange(occurrence).start >= now,
         );
@@ -82,14 +92,6 @@ export function listOccurrences(
     filter?: OccurrenceFilter,
 ): Promise<Occurrence[]> {
     return database.read((db) => selectOccurrences(db, range, filter));
-}
-
-export async function getCategoriesByDay(
-    services: Services,
-    range: DateRange,
-    filter?: OccurrenceFilter,
-): Promise<CategoriesByDay> {
-    return groupCategoriesByDay(await listOccurrences(services, range, filter), range);
 }
 
 export function getOccurrenceEvent(

@@ -1,31 +1,27 @@
-import { and, eq, gt, isNotNull } from "drizzle-orm";
+import { and, gt, isNotNull, or, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
 import { events, eventSnoozes } from "@/api/database/schema/events";
-import { getReminderStartRange, listSeriesReminders, type Reminder, toReminder } from "@/utils/eventReminders";
-import { getEventReference, isSeries } from "@/utils/events";
-import { CALENDAR_END_TIME, listSearchRanges } from "@/utils/eventTimes";
+import { getReminderStartRange, type Reminder, toReminder, toSeriesReminders } from "@/utils/eventReminders";
+import { getEventReference } from "@/utils/events";
+import { listSearchRanges } from "@/utils/eventTimes";
 import { toLocalWallTime } from "@/utils/timeZones";
 
 import { selectOccurrenceEvent } from "./occurrences";
-import { matchSeries, selectEventFields, selectStatuses } from "./rangeQueries";
-import { EVENT_COLUMNS } from "./rows";
-
-const { category, priority, notes, completed, uid, ...REMINDER_COLUMNS } = EVENT_COLUMNS;
+import { matchUnfinishedSeries } from "./rangeConditions";
+import { selectEventSummaries, selectSeriesExpansions, selectSeriesSummaries } from "./summaries";
 
 async function selectSingleReminders(db: Executor, now: number, limit: number): Promise<Reminder[]> {
-    const reminders: Reminder[] = [];
-    for (const allDay of [false, true]) {
+    const conditions = [false, true].map((allDay) => {
         const currentTime = new Date(allDay ? toLocalWallTime(now) : now).toISOString();
-        const rows = await db
-            .select(REMINDER_COLUMNS)
-            .from(events)
-            .where(and(eq(events.allDay, allDay), gt(events.remindAt, currentTime)))
-            .orderBy(events.remindAt, events.id)
-            .limit(limit);
-        reminders.push(...rows.map((row) => toReminder(row, getEventReference(row))));
-    }
-    return reminders;
+        return sql`rowid in (
+            select rowid from ${events} where "allDay" = ${Number(allDay)} and "remindAt" > ${currentTime}
+            order by "remindAt" limit ${limit}
+        )`;
+    });
+    return (await selectEventSummaries(db, or(...conditions))).map((event) =>
+        toReminder(event, getEventReference(event)),
+    );
 }
 
 /**
@@ -34,23 +30,15 @@ async function selectSingleReminders(db: Executor, now: number, limit: number): 
  */
 export async function selectReminders(db: Executor, now: number, minimumCount: number): Promise<Reminder[]> {
     let reminders = await selectSingleReminders(db, now, minimumCount);
-    const hasReminders = and(matchSeries({ start: now, end: CALENDAR_END_TIME }), isNotNull(events.reminderMin));
-    const seriesList = (await selectEventFields(db, REMINDER_COLUMNS, hasReminders)).filter(isSeries);
-
+    const seriesList = await selectSeriesSummaries(
+        db,
+        and(matchUnfinishedSeries(new Date(now)), isNotNull(events.reminderMin)),
+    );
     for (const fireRange of listSearchRanges(now + 1)) {
-        const dueSeries = seriesList
-            .map((series) => ({ series, candidates: listSeriesReminders(series, fireRange) }))
-            .filter(({ candidates }) => candidates.length > 0);
-        const statuses = await selectStatuses(
-            db,
-            dueSeries.map(({ series }) => series),
-            (series) => getReminderStartRange(series, fireRange),
+        const expansions = await selectSeriesExpansions(db, seriesList, (series) =>
+            getReminderStartRange(series, fireRange),
         );
-        reminders = reminders.concat(
-            dueSeries.flatMap(({ series, candidates }) =>
-                candidates.filter(({ start }) => !statuses.get(series.id)?.[start]),
-            ),
-        );
+        reminders = reminders.concat(expansions.flatMap(toSeriesReminders));
         const dueReminders = reminders.filter(({ fireTime }) => fireTime < fireRange.end);
         if (dueReminders.length >= minimumCount) return dueReminders;
     }
