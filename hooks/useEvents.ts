@@ -3,10 +3,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { getCategoriesByDay } from "@/api/events/categoriesByDay";
 import { type OccurrenceCompletion, setOccurrenceCompleted } from "@/api/events/completion";
 import { deleteOccurrence, type DeletionTarget, type EventDeletion, restoreDeletion } from "@/api/events/delete";
-import { getNextOccurrence, getOccurrenceEvent, listOccurrences } from "@/api/events/occurrences";
+import { getNextOccurrence, listOccurrences } from "@/api/events/occurrences";
 import { type OccurrenceEdit, saveEvent, saveOccurrence } from "@/api/events/save";
 import type { CategoriesByDay } from "@/utils/categoriesByDay";
-import type { CalendarEvent, Occurrence, OccurrenceFilter, OccurrenceReference } from "@/utils/events";
+import type { CalendarEvent, Occurrence, OccurrenceFilter } from "@/utils/events";
 import type { DateRange } from "@/utils/periods";
 
 import { createQueryKey, type Resource } from "./queryKeys";
@@ -37,16 +37,6 @@ export function useNextOccurrence(): UseQueryResult<Occurrence | null> {
     return useRead(createQueryKey(["events"], "next", useCurrentMinute()), getNextOccurrence, {
         keepsPreviousData: true,
     });
-}
-
-/** Loads one occurrence in the form that `useSaveOccurrence` takes back. */
-export function useOccurrenceEvent({
-    eventId,
-    occurrenceKey,
-}: OccurrenceReference): UseQueryResult<CalendarEvent | null> {
-    return useRead(createQueryKey(["events"], "occurrenceEvent", eventId, occurrenceKey), (services) =>
-        getOccurrenceEvent(services, { eventId, occurrenceKey }),
-    );
 }
 
 export function useSaveEvent(): Write<CalendarEvent, CalendarEvent> {

@@ -1,6 +1,6 @@
 import { DAY_MS } from "@/constants/time";
 
-import { toEpochDay } from "./epochDays";
+import { modulo, toEpochDay } from "./epochDays";
 import { CALENDAR_END, type EventTimes, type SeriesStart } from "./events";
 import { memoize } from "./memoize";
 import { toInstant, toWallTime } from "./timeZones";
@@ -43,6 +43,11 @@ export function getStartWallTime(event: SeriesStart): number {
 /** Returns the epoch day on which `event` starts in its own zone. */
 export function getStartDay(event: SeriesStart): number {
     return toEpochDay(getStartWallTime(event));
+}
+
+/** Returns the milliseconds after midnight at which `event` starts in its own zone. */
+export function getStartTimeOfDay(event: SeriesStart): number {
+    return modulo(getStartWallTime(event), DAY_MS);
 }
 
 /** Moves `event` to the event time `startTime` and keeps its duration. */

@@ -1,6 +1,5 @@
 import { DAY_MS } from "@/constants/time";
 
-import { DAYS_PER_WEEK } from "./epochDays";
 import {
     type EventSummary,
     type EventTimes,
@@ -13,12 +12,12 @@ import {
 } from "./events";
 import { formatEventTime, getEndOffset, getSeriesZone, getStartWallTime, type TimeRange } from "./eventTimes";
 import { type DateRange, getDayKey, parseDayKey } from "./periods";
-import { parseRule } from "./recurrenceRule";
+import { parseRule, type RecurrenceRule } from "./recurrenceRule";
 import { listSeriesStarts } from "./series";
 import { toInstant } from "./timeZones";
 
-const DAYS_PER_YEAR = 365;
-const WEEKS_PER_YEAR = 52;
+/** 52 weeks for a weekly rule. For longer periods, a week less, since "the second Friday" can recur six days early. */
+const YEAR_LENGTH_DAYS: Partial<Record<RecurrenceRule["FREQ"], number>> = { WEEKLY: 364, MONTHLY: 357, YEARLY: 357 };
 
 /** The event times that the rule of `series` generates in some range, and the statuses that apply to them. */
 export interface SeriesExpansion {
@@ -113,10 +112,10 @@ export function hasOccurrenceKey(event: RepeatableEvent, occurrenceKey: string):
     return listSeriesStarts(event, { start, end: start + 1 }).length > 0;
 }
 
-/** Returns how often `event` occurs in the year from its start. The year of a weekly rule has 52 weeks. */
+/** Returns how often `event` occurs in the year from its start. */
 export function countOccurrencesPerYear(event: RepeatableEvent): number {
     if (!isSeries(event)) return 1;
-    const dayCount = parseRule(event.recurrenceRule).FREQ === "WEEKLY" ? WEEKS_PER_YEAR * DAYS_PER_WEEK : DAYS_PER_YEAR;
+    const dayCount = YEAR_LENGTH_DAYS[parseRule(event.recurrenceRule).FREQ] ?? 365;
     const end = toInstant(getStartWallTime(event) + dayCount * DAY_MS, getSeriesZone(event));
     return listSeriesStarts(event, { start: Date.parse(event.start), end }).length;
 }

@@ -4,7 +4,14 @@ import { DAY_MS, SECOND_MS } from "@/constants/time";
 
 import { getWeekday } from "./epochDays";
 import type { RepeatableEvent, SeriesStart } from "./events";
-import { CALENDAR_END_TIME, formatEventTime, getSeriesZone, getStartDay, getStartWallTime } from "./eventTimes";
+import {
+    CALENDAR_END_TIME,
+    formatEventTime,
+    getSeriesZone,
+    getStartDay,
+    getStartTimeOfDay,
+    getStartWallTime,
+} from "./eventTimes";
 import { dayKeySchema } from "./fieldSchemas";
 import {
     formatRuleTime,
@@ -83,13 +90,12 @@ export function buildRecurrenceRule(settings: RepeatSettings, event: SeriesStart
     });
 }
 
-function parseRepeatEnd({ COUNT, UNTIL }: RecurrenceRule, event: SeriesStart): RepeatSettings["end"] {
+export function parseRepeatEnd({ COUNT, UNTIL }: RecurrenceRule, event: SeriesStart): RepeatSettings["end"] {
     if (!UNTIL) return COUNT === undefined ? { type: "never" } : { type: "count", count: COUNT };
     const untilWallTime = UNTIL.isUtc ? toWallTime(UNTIL.time, getSeriesZone(event)) : UNTIL.time;
     if (untilWallTime >= CALENDAR_END_TIME) return { type: "never" };
     // The date of UNTIL is excluded if UNTIL is earlier in the day than the event.
-    const timeOfDay = getStartWallTime(event) - getStartDay(event) * DAY_MS;
-    return { type: "date", lastDay: formatEventTime(untilWallTime - timeOfDay, true) };
+    return { type: "date", lastDay: formatEventTime(untilWallTime - getStartTimeOfDay(event), true) };
 }
 
 /** Returns true if the BYxxx `parts` select the start's day in every month or year, as `buildDayParts` would. */
@@ -134,6 +140,17 @@ export function parseRepeatSettings(event: RepeatableEvent): RepeatSettings | nu
     return weekdays && { ...settings, frequency: "weekly", weekdays };
 }
 
+/** Lets the start of `next` set the time of day, and keeps the last date included at that time. */
+function adaptTimeParts(ruleText: string, previous: SeriesStart, next: SeriesStart): string {
+    const rule = parseRule(ruleText);
+    const end = parseRepeatEnd(rule, previous);
+    const parts = splitRule(ruleText);
+    for (const name of ["BYHOUR", "BYMINUTE", "BYSECOND"] as const) {
+        if (rule.FREQ !== "HOURLY" && rule[name]?.length === 1) delete parts[name];
+    }
+    return joinRule(end.type === "date" ? { ...parts, UNTIL: formatUntil(end.lastDay, next) } : parts);
+}
+
 function moveWeekday(weekdays: number[], previousWeekday: number, nextWeekday: number): number[] {
     if (weekdays.includes(nextWeekday)) return weekdays;
     return weekdays.map((weekday) => (weekday === previousWeekday ? nextWeekday : weekday));
@@ -153,7 +170,5 @@ export function adaptRecurrenceRule(previous: RepeatableEvent, next: SeriesStart
         const weekdays = moveWeekday(settings.weekdays, getWeekday(previousDay), getWeekday(nextDay));
         return buildRecurrenceRule({ ...settings, weekdays }, next);
     }
-    const end = parseRepeatEnd(parseRule(recurrenceRule), previous);
-    if (end.type !== "date") return recurrenceRule;
-    return joinRule({ ...splitRule(recurrenceRule), UNTIL: formatUntil(end.lastDay, next) });
+    return adaptTimeParts(recurrenceRule, previous, next);
 }

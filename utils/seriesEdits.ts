@@ -2,14 +2,22 @@ import { DAY_MS } from "@/constants/time";
 
 import { getEpochMonth, getMonthStart, getWeekday, toEpochDay } from "./epochDays";
 import type { CalendarEvent, EventTimes, Series } from "./events";
-import { formatEventTime, getSeriesZone, getStartDay, moveEvent, moveEventToDay } from "./eventTimes";
+import {
+    formatEventTime,
+    getSeriesZone,
+    getStartDay,
+    getStartTimeOfDay,
+    moveEvent,
+    moveEventToDay,
+} from "./eventTimes";
+import { joinRule, parseRule, splitRule } from "./recurrenceRule";
 import { adaptRecurrenceRule, parseRepeatSettings } from "./repeatSettings";
 import { createSeriesPattern, findPatternTime, listSeriesStarts } from "./series";
 import { toInstant } from "./timeZones";
 
 const DETAIL_FIELDS = ["title", "category", "priority", "reminderMin", "sound", "vibrate", "notes"] as const;
 
-export type EventDetails = Pick<CalendarEvent, (typeof DETAIL_FIELDS)[number]>;
+type EventDetails = Pick<CalendarEvent, (typeof DETAIL_FIELDS)[number]>;
 
 /** Maps the epoch day of an occurrence to its day after an edit. */
 type DayMapping = (epochDay: number) => number;
@@ -26,22 +34,49 @@ export function hasSameTimes(first: EventTimes, second: EventTimes): boolean {
     return first.start === second.start && first.end === second.end;
 }
 
+/** Returns the details that differ between `loaded` and `edited`, with the values of `edited`. */
 export function getChangedDetails(loaded: EventDetails, edited: EventDetails): Partial<EventDetails> {
     const changedFields = DETAIL_FIELDS.filter((field) => loaded[field] !== edited[field]);
     return Object.fromEntries(changedFields.map((field) => [field, edited[field]]));
 }
 
-/** Moves the start of `series` forward to a day that its rule selects: "every Monday" from a Friday starts on Monday. */
-export function alignSeries(series: Series): Series {
-    const pattern = createSeriesPattern(series);
-    const time = findPatternTime({ ...pattern, rule: { ...pattern.rule, INTERVAL: 1 } }, getStartDay(series) * DAY_MS);
-    return time === undefined ? series : moveEventToDay(series, toEpochDay(time));
+/** Returns the details of a changed series that `override` takes: those for which it had no value of its own. */
+export function getInheritedDetails({ previous, next }: SeriesChange, override: EventDetails): Partial<EventDetails> {
+    const inheritedFields = DETAIL_FIELDS.filter((field) => override[field] === previous[field]);
+    return Object.fromEntries(inheritedFields.map((field) => [field, next[field]]));
 }
 
-/** Moves the start of `series` back to the first day from `firstDay` on that is in phase with its current start. */
-function extendSeriesBack(series: Series, firstDay: number): Series {
-    const time = findPatternTime(createSeriesPattern(series), firstDay * DAY_MS) ?? Infinity;
-    return moveEventToDay(series, Math.min(toEpochDay(time), getStartDay(series)));
+/**
+ * A series takes its time of day from its start. If `moved` starts on a day on which daylight saving time skips the
+ * time of `series`, its rule has to state that time.
+ */
+export function keepTimeOfDay(series: Series, moved: Series): Series {
+    if (getStartTimeOfDay(moved) === getStartTimeOfDay(series) || parseRule(moved.recurrenceRule).FREQ === "HOURLY")
+        return moved;
+    const time = new Date(getStartTimeOfDay(series));
+    const { BYHOUR = time.getUTCHours(), BYMINUTE = time.getUTCMinutes(), ...parts } = splitRule(moved.recurrenceRule);
+    return { ...moved, recurrenceRule: joinRule({ ...parts, BYHOUR, BYMINUTE }) };
+}
+
+function moveSeriesToDay(series: Series, epochDay: number): Series {
+    return keepTimeOfDay(series, moveEventToDay(series, epochDay));
+}
+
+/**
+ * Returns the first day from `firstDay` on that the rule of `series` selects, in phase with the first day that it
+ * selects from `anchorDay` on. The latter is the result if it is the earlier of the two.
+ */
+function findAlignedDay(series: Series, anchorDay: number, firstDay: number): number {
+    const pattern = createSeriesPattern(moveEventToDay(series, anchorDay));
+    const anchorTime = findPatternTime({ ...pattern, rule: { ...pattern.rule, INTERVAL: 1 } }, anchorDay * DAY_MS);
+    if (anchorTime === undefined) return firstDay;
+    return toEpochDay(Math.min(anchorTime, findPatternTime({ ...pattern, anchorTime }, firstDay * DAY_MS) ?? Infinity));
+}
+
+/** Moves the start of `series` to a day that its rule selects: "every Monday" from a Friday starts on Monday. */
+export function alignSeries(series: Series): Series {
+    const startDay = getStartDay(series);
+    return moveSeriesToDay(series, findAlignedDay(series, startDay, startDay));
 }
 
 /** Returns how the other occurrences follow when `occurrence` moves to the epoch day `targetDay`. */
@@ -79,17 +114,21 @@ export function applySeriesEdit(
     const mapDay = createDayMapping(original, targetDay);
     const firstDay = mapDay(getStartDay(previous));
 
-    const { allDay, start, end, timeZone } = hasSameTimes(loaded, edited) ? previous : edited;
-    const template = { ...previous, ...getChangedDetails(loaded, edited), allDay, start, end, timeZone };
-    const target = moveEventToDay(template, targetDay);
-    const hasSameRule = edited.recurrenceRule === previous.recurrenceRule;
-    const recurrenceRule = (hasSameRule ? adaptRecurrenceRule(original, target) : null) ?? edited.recurrenceRule;
+    const hasNewTimes = !hasSameTimes(loaded, edited);
+    const hasNewRule = edited.recurrenceRule !== previous.recurrenceRule;
+    const { allDay, start, end, timeZone } = hasNewTimes ? edited : previous;
+    const times = { allDay, start, end, timeZone };
+    const adaptedRule =
+        hasNewTimes && !hasNewRule ? adaptRecurrenceRule(original, moveEventToDay(times, targetDay)) : null;
+    const series = {
+        ...previous,
+        ...getChangedDetails(loaded, edited),
+        ...times,
+        recurrenceRule: adaptedRule ?? edited.recurrenceRule,
+    };
 
-    const next =
-        hasSameRule && mapDay === keepDay
-            ? moveEventToDay({ ...template, recurrenceRule }, firstDay)
-            : extendSeriesBack(alignSeries({ ...target, recurrenceRule }), firstDay);
-    return { previous, next, mapDay };
+    const startDay = hasNewRule || mapDay !== keepDay ? findAlignedDay(series, targetDay, firstDay) : firstDay;
+    return { previous, next: moveSeriesToDay(series, startDay), mapDay };
 }
 
 function listStartsOnDay(series: Series, epochDay: number): number[] {

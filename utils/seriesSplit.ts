@@ -1,12 +1,14 @@
 import { DAY_MS, SECOND_MS } from "@/constants/time";
 
+import { getContinuationUid } from "./calendarFile/uids";
 import type { Series } from "./events";
 import { formatEventTime, moveEvent } from "./eventTimes";
 import { formatRuleTime, joinRule, parseRule, splitRule } from "./recurrenceRule";
 import { findSeriesStart, getLastStart, listSeriesStarts } from "./series";
+import { keepTimeOfDay } from "./seriesEdits";
 
 /** The rule of a series whose later occurrences are all overrides. */
-const SINGLE_OCCURRENCE_RULE = "FREQ=DAILY;COUNT=1";
+export const SINGLE_OCCURRENCE_RULE = "FREQ=DAILY;COUNT=1";
 
 /** Returns the part of `series` before `occurrenceKey`, which must be later than its start. */
 export function truncateSeries(series: Series, occurrenceKey: string): Series {
@@ -26,7 +28,8 @@ export function restoreSeriesEnd(series: Series, original: Series): Series {
 export function continueSeries(series: Series, occurrenceKey: string, id: string): Series {
     const splitTime = Date.parse(occurrenceKey);
     const start = findSeriesStart(series, splitTime);
-    const continuation = { ...moveEvent(series, start ?? splitTime), id, uid: null };
+    const uid = series.uid && getContinuationUid(series.uid, occurrenceKey);
+    const continuation = keepTimeOfDay(series, { ...moveEvent(series, start ?? splitTime), id, uid });
     if (start === undefined) return { ...continuation, recurrenceRule: SINGLE_OCCURRENCE_RULE };
 
     const { COUNT } = parseRule(series.recurrenceRule);
@@ -34,7 +37,7 @@ export function continueSeries(series: Series, occurrenceKey: string, id: string
     const earlierCount = listSeriesStarts(series, { start: Date.parse(series.start), end: splitTime }).length;
     return {
         ...continuation,
-        recurrenceRule: joinRule({ ...splitRule(series.recurrenceRule), COUNT: COUNT - earlierCount }),
+        recurrenceRule: joinRule({ ...splitRule(continuation.recurrenceRule), COUNT: COUNT - earlierCount }),
     };
 }
 

@@ -12,6 +12,7 @@ import { restoreSeriesEnd, truncateSeries } from "@/utils/seriesSplit";
 
 import { updateOccurrenceCompletion } from "./completion";
 import { NO_LINK } from "./links";
+import { selectFirstOccurrenceKeys } from "./occurrenceKeys";
 import { EVENT_COLUMNS, matchStatus, selectEvent, upsertEvents, upsertStatuses } from "./rows";
 
 export type DeletionTarget = OccurrenceReference & { scope: EditScope };
@@ -63,12 +64,14 @@ export async function deleteOccurrenceRows(
     if (!event) return undefined;
 
     if (isSeries(event) && occurrenceKey !== null) {
-        if (scope === "this") {
+        // A deletion that would leave no occurrence removes the series.
+        const firstKeys = await selectFirstOccurrenceKeys(db, event, 2);
+        if (scope === "this" && firstKeys.some((key) => key !== occurrenceKey)) {
             const rows = await detachDependentRows(db, eventId, (keyColumn) => eq(keyColumn, occurrenceKey));
             await upsertStatuses(db, [{ eventId, occurrenceKey, status: "cancelled" }]);
             return { ...rows, event, scope, occurrenceKey };
         }
-        if (scope === "following" && occurrenceKey > event.start) {
+        if (scope === "following" && firstKeys.some((key) => key < occurrenceKey)) {
             const rows = await detachDependentRows(db, eventId, (keyColumn) => gte(keyColumn, occurrenceKey));
             await upsertEvents(db, [truncateSeries(event, occurrenceKey)]);
             return { ...rows, event, scope, occurrenceKey };

@@ -22,7 +22,8 @@ export interface OccurrenceEdit {
 
 async function upsertEvent(db: Executor, event: CalendarEvent): Promise<void> {
     const stored = await selectEvent(db, event.id);
-    if (stored && isSeries(stored)) return updateSeries(db, stored, stored.start, stored, event);
+    if (stored && isSeries(stored))
+        return updateSeries(db, stored, stored.start, stored, isSeries(event) ? alignSeries(event) : event);
     if (!isSeries(event)) {
         await upsertEvents(db, [event]);
         return updateLinkedFrogs(db, getEventReference(event), event.completed);

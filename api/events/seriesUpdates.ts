@@ -7,6 +7,7 @@ import { createId } from "@/utils/ids";
 import {
     applySeriesEdit,
     getChangedDetails,
+    getInheritedDetails,
     hasSameTimes,
     mapOccurrenceKey,
     type SeriesChange,
@@ -67,6 +68,21 @@ async function collapseSeries(db: Executor, occurrenceKey: string, edited: Calen
     await updateLinkedFrogs(db, reference, edited.completed);
 }
 
+async function updateOverrideDetails(
+    db: Executor,
+    change: SeriesChange,
+    editedKey: string,
+    changedDetails: Partial<CalendarEvent>,
+): Promise<void> {
+    if (Object.keys(changedDetails).length === 0) return;
+    const overrides = await selectEvents(db, eq(events.seriesId, change.next.id));
+    const updatedOverrides = overrides.map((override) => ({
+        ...override,
+        ...(override.recurrenceId === editedKey ? changedDetails : getInheritedDetails(change, override)),
+    }));
+    await upsertEvents(db, updatedOverrides);
+}
+
 async function moveExceptions(db: Executor, change: SeriesChange): Promise<void> {
     const eventId = change.next.id;
     const { statuses, overrides } = mapExceptions(change, await deleteExceptions(db, eventId));
@@ -93,9 +109,8 @@ export async function updateSeries(
 
     const change = applySeriesEdit(series, occurrenceKey, loaded, edited);
     const { next } = change;
-    const details = getChangedDetails(loaded, edited);
-    const overrides = Object.keys(details).length > 0 ? await selectEvents(db, eq(events.seriesId, series.id)) : [];
-    await upsertEvents(db, [next, ...overrides.map((override) => ({ ...override, ...details }))]);
+    await upsertEvents(db, [next]);
+    await updateOverrideDetails(db, change, occurrenceKey, getChangedDetails(loaded, edited));
     if (!hasSameTimes(series, next) || series.recurrenceRule !== next.recurrenceRule) await moveExceptions(db, change);
 
     const reference = { eventId: series.id, occurrenceKey: mapOccurrenceKey(change, occurrenceKey) ?? occurrenceKey };
