@@ -1,12 +1,24 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, type Ref, useLayoutEffect, useRef } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { GUTTER, SPACING } from "@/constants/layout";
 
 /** The ItemSeparatorComponent of a list of cards. */
 export function CardGap(): ReactElement {
     return <View style={styles.cardGap} />;
+}
+
+/** A layout event can arrive after its row has left the data, and FlashList's handler for that row then throws. */
+function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
+    const currentHandler = useRef<ViewProps["onLayout"]>(undefined);
+    useLayoutEffect(() => {
+        currentHandler.current = onLayout;
+        return () => {
+            currentHandler.current = undefined;
+        };
+    }, [onLayout]);
+    return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
 }
 
 /** A virtualized list that fills a Screen or Sheet with `scrolls={false}`, and scrolls from edge to edge. */
@@ -16,6 +28,7 @@ export function List<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashLi
             <FlashList
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
+                CellRendererComponent={ListCell}
                 // The default keeps the first visible row in place, which would hide a row added above it.
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
