@@ -32,7 +32,7 @@ export function NotificationTray(): ReactElement {
     }
 
     return (
-        <Column gap="sm" style={styles.tray}>
+        <Column testID="dev-tray" gap="sm" style={styles.tray}>
             {notifications.map((notification) => (
                 <Card key={notification.id + notification.fireAt} role="status" aria-label="Notification">
                     <AppText variant="title">{notification.title}</AppText>

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import type { Executor } from "@/api/database/database";
+import { advanceBreakRotation } from "@/api/microBreaks/schedule";
 import type { Notifier, PermissionStatus, Services } from "@/api/services";
 import { MAX_PENDING_NOTIFICATIONS } from "@/constants/limits";
 import { HOUR_MS } from "@/constants/time";
@@ -41,6 +42,7 @@ async function resolvePermission(notifier: Notifier, mayPrompt: boolean): Promis
 
 async function applyNotificationPlan(services: Services, trigger: ReconcileTrigger): Promise<void> {
     const { notifier, clock } = services;
+    await advanceBreakRotation(services);
     const pending = await notifier.listPendingNotifications();
     const overdueCount = pending.filter((entry) => isAwaitingDelivery(entry, clock.getCurrentTime())).length;
     const plan = await deriveNotificationPlan(services, MAX_PENDING_NOTIFICATIONS - overdueCount);

@@ -1,19 +1,26 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/Button";
+import { ActiveSessionBar } from "@/components/pomodoro/ActiveSessionBar";
 import { Screen } from "@/components/ui/Screen";
-import { Section } from "@/components/ui/Section";
+
+import { DayRings } from "./DayRings";
+import { HomeHeader } from "./HomeHeader";
+import { TodayFrogs } from "./TodayFrogs";
+import { ToolGrid } from "./ToolGrid";
+import { TOOL_GROUPS } from "./tools";
+import { UpNext } from "./UpNext";
 
 export function HomeScreen(): ReactElement {
-    const { t } = useTranslation();
     return (
         <Screen hasGlow>
-            <Section title={t("home.title")}>
-                <Button variant="secondary" label={t("salary.title")} onPress={() => router.navigate("/salary")} />
-                <Button variant="secondary" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
-            </Section>
+            <HomeHeader />
+            <DayRings />
+            <ActiveSessionBar />
+            <TodayFrogs />
+            <UpNext />
+            {TOOL_GROUPS.map((group) => (
+                <ToolGrid key={group.name} group={group} />
+            ))}
         </Screen>
     );
 }

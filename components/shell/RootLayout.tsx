@@ -5,14 +5,21 @@ import type { ReactElement } from "react";
 import { usePreferences } from "@/contexts/preferences";
 import { useAppLifecycle } from "@/hooks/useAppLifecycle";
 import { useColors } from "@/hooks/useColors";
+import { usePomodoroResolution } from "@/hooks/usePomodoro";
 
 import { ConfirmHost } from "./ConfirmHost";
 import { StartupGate } from "./StartupGate";
 import { ToastHost } from "./ToastHost";
 
+/** A component of its own, so that its state changes do not re-render the navigator. */
+function BackgroundEffects(): null {
+    useAppLifecycle();
+    usePomodoroResolution();
+    return null;
+}
+
 function RootNavigator(): ReactElement {
     const colors = useColors();
-    useAppLifecycle();
     return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />;
 }
 
@@ -26,6 +33,7 @@ export function RootLayout(): ReactElement {
                     <RootNavigator />
                 </ConfirmHost>
                 <ToastHost />
+                <BackgroundEffects />
             </StartupGate>
         </>
     );

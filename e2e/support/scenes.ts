@@ -8,7 +8,7 @@ const RENDER_DELAY_MS = 300;
 async function assertNoSeriousViolations(page: Page, sceneName: string) {
     const { violations } = await new AxeBuilder({ page })
         .include("#root")
-        .exclude("[data-testid=dev-panel]")
+        .exclude("[data-testid^=dev-]")
         .setLegacyMode()
         .analyze();
     const findings = violations
@@ -35,7 +35,7 @@ export function defineScenes(
                 if (variant)
                     await page.screenshot({
                         path: `screenshots/${name}.${variant}.${colorScheme}.png`,
-                        style: "[data-testid=dev-panel] { display: none }",
+                        style: "[data-testid^=dev-] { display: none }",
                     });
                 else await assertNoSeriousViolations(page, `${name} (${colorScheme})`);
             }

@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Checkbox } from "@/components/ui/Checkbox";
+import { Column, Row } from "@/components/ui/Flex";
+import { QueryView } from "@/components/ui/QueryView";
+import { Section } from "@/components/ui/Section";
+import { TaskTitle } from "@/components/ui/TaskTitle";
+import { Touchable } from "@/components/ui/Touchable";
+import { useToday } from "@/hooks/useClock";
+import { useFrogs, useSetFrogDone } from "@/hooks/useFrogs";
+import { FROG_SLOTS } from "@/utils/frogs";
+import { getDayKey } from "@/utils/periods";
+
+import { AddPrompt } from "./AddPrompt";
+
+export function TodayFrogs(): ReactElement {
+    const { t } = useTranslation();
+    const frogsQuery = useFrogs("day", getDayKey(useToday()));
+    const setFrogDone = useSetFrogDone();
+    return (
+        <Column>
+            <Section title={t("home.frogs.title")} />
+            <QueryView query={frogsQuery}>
+                {(frogs) => (
+                    <>
+                        {frogs.map((frog) => (
+                            <Row key={frog.id} gap="md">
+                                <Checkbox
+                                    label={frog.text}
+                                    isChecked={frog.done}
+                                    onChange={(done) => setFrogDone.mutate({ id: frog.id, done })}
+                                />
+                                <Column grows>
+                                    <Touchable onPress={() => router.navigate("/frogs")}>
+                                        <TaskTitle variant="body" isDone={frog.done} numberOfLines={2}>
+                                            {frog.text}
+                                        </TaskTitle>
+                                    </Touchable>
+                                </Column>
+                            </Row>
+                        ))}
+                        {frogs.length < FROG_SLOTS.length && (
+                            <AddPrompt
+                                label={t(frogs.length === 0 ? "home.frogs.prompt" : "home.frogs.add")}
+                                href="/frogs"
+                            />
+                        )}
+                    </>
+                )}
+            </QueryView>
+        </Column>
+    );
+}
