@@ -7,7 +7,8 @@ import { migrateDatabase } from "./migrate";
 /** The query builder that `read` and `write` pass to their callback. */
 export type Executor = SqliteRemoteDatabase;
 
-type Operation<Result> = (db: Executor) => PromiseLike<Result>;
+/** `connection` is for bulk transfers, where the query builder's cost per value is too high. */
+type Operation<Result> = (db: Executor, connection: SqlConnection) => PromiseLike<Result>;
 
 /**
  * Operations run one at a time on one connection, so a read never sees an uncommitted write. They are not reentrant: a
@@ -61,9 +62,11 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>, mig
     }
 
     return {
-        read: (operation) => runExclusive(({ executor }) => operation(executor)),
+        read: (operation) => runExclusive(({ connection, executor }) => operation(executor, connection)),
         write: (operation) =>
-            runExclusive(({ connection, executor }) => runInTransaction(connection, async () => operation(executor))),
+            runExclusive(({ connection, executor }) =>
+                runInTransaction(connection, async () => operation(executor, connection)),
+            ),
         purgeDeletedData: () =>
             runExclusive(async ({ connection }) => {
                 await connection.execute("VACUUM");

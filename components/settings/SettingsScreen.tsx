@@ -1,12 +1,15 @@
+import { router } from "expo-router";
 import { BellIcon } from "phosphor-react-native/src/icons/Bell";
 import { CircleHalfIcon } from "phosphor-react-native/src/icons/CircleHalf";
 import { CoinsIcon } from "phosphor-react-native/src/icons/Coins";
 import { GlobeSimpleIcon } from "phosphor-react-native/src/icons/GlobeSimple";
 import { HourglassMediumIcon } from "phosphor-react-native/src/icons/HourglassMedium";
+import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DataSection } from "@/components/backup/DataSection";
 import { CountryRow } from "@/components/inputs/CountryRow";
 import { CurrencyRow } from "@/components/inputs/CurrencyRow";
 import { Field } from "@/components/inputs/Field";
@@ -81,8 +84,10 @@ export function SettingsScreen(): ReactElement {
                         value={notificationStatus && t(`notifications.status.${notificationStatus}`)}
                         onPress={repairNotifications.mutate}
                     />
+                    <ListRow icon={InfoIcon} label={t("about.title")} onPress={() => router.navigate("/about")} />
                 </DividedGroup>
             </Section>
+            <DataSection />
         </Screen>
     );
 }
