@@ -36,6 +36,6 @@ function createCharacterPattern(character: string): string {
  * LIKE would ignore case only for ASCII letters.
  */
 export function createSearchPatterns(searchText: string): string[] {
-    const words = searchText.normalize().split(/\s+/).filter(Boolean);
+    const words = searchText.split(/\s+/).filter(Boolean);
     return words.map((word) => `*${[...word].map(createCharacterPattern).join("")}*`);
 }

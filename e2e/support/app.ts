@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from "@playwright/test";
+import { test as baseTest, expect, type FileChooser, type Page } from "@playwright/test";
 
 import { I18N_INSTANCES } from "@/utils/i18n";
 
@@ -41,6 +41,17 @@ export class AppDriver {
             await this.getControl("textbox", label).fill(text);
             await this.getControl("textbox", label).blur();
         }
+    }
+
+    /** Presses a button that shares a file, and returns the path of the download. */
+    async downloadFile(buttonName: string) {
+        const [download] = await Promise.all([this.page.waitForEvent("download"), this.pressButton(buttonName)]);
+        return download.path();
+    }
+
+    async uploadFile(buttonName: string, file: Parameters<FileChooser["setFiles"]>[0]) {
+        const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.pressButton(buttonName)]);
+        await chooser.setFiles(file);
     }
 
     async loadSampleData() {
