@@ -8,7 +8,7 @@ import { buildEvent } from "@/test/builders/events";
 import { buildFrog } from "@/test/builders/frogs";
 import { advanceTime, renderApp } from "@/test/renderApp";
 import { createTestServices } from "@/test/services";
-import { fillFields, pressButton, pressControl } from "@/test/userActions";
+import { pressButton, pressControl } from "@/test/userActions";
 
 async function renderWithFrog(fields = {}) {
     const services = await createTestServices();
@@ -40,10 +40,10 @@ test("Week shows the frogs of the current week", async () => {
     expect(screen.getByRole("checkbox", { name: "Budget" })).toBeOnTheScreen();
 });
 
-test("an earlier day shows its frogs", async () => {
+test.each(["Previous day", "Yesterday, 1 of 1"])("%s shows the frogs of the day before", async (buttonName) => {
     await renderWithFrog({ periodKey: "2027-03-11", done: true });
 
-    await pressButton("Previous day");
+    await pressButton(buttonName);
 
     expect(screen.getByRole("checkbox", { name: "Budget" })).toBeChecked();
 });

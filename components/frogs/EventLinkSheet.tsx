@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -57,8 +58,9 @@ export function EventLinkSheet({ period, range, isLinked, onSelect, onClose }: E
                         <EmptyState
                             icon={CalendarBlankIcon}
                             title={t("frogs.link.emptyTitle")}
-                            message={t(`frogs.link.emptyMessage.${period}`)}
-                        />
+                            message={t(`frogs.link.emptyMessage.${period}`)}>
+                            <Button label={t("frogs.link.openCalendar")} onPress={() => router.navigate("/calendar")} />
+                        </EmptyState>
                     ) : (
                         <List
                             data={occurrences}

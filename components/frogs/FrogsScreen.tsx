@@ -18,6 +18,7 @@ import { CarryOverSection } from "./CarryOverSection";
 import { FrogSheet } from "./FrogSheet";
 import { FrogSlots } from "./FrogSlots";
 import { FrogSummary } from "./FrogSummary";
+import { RecentPeriods } from "./RecentPeriods";
 
 export function FrogsScreen(): ReactElement {
     const { t } = useTranslation();
@@ -72,6 +73,7 @@ export function FrogsScreen(): ReactElement {
                 <PeriodStepper period={period} offset={offset} onChange={setOffset} />
             </Column>
             <QueryView query={frogsQuery}>{renderFrogs}</QueryView>
+            <RecentPeriods period={period} selectedOffset={offset} onSelect={setOffset} />
             {editedFrog && (
                 <FrogSheet
                     frog={editedFrog}

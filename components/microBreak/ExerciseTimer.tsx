@@ -4,6 +4,7 @@ import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { KeepAwake } from "@/components/ui/KeepAwake";
 import { PillButton } from "@/components/ui/PillButton";
 import { useServices } from "@/contexts/services";
 import { useRemainingSeconds } from "@/hooks/useClock";
@@ -14,12 +15,15 @@ function RunningTimer({ endsAt, onRestart }: { endsAt: string; onRestart: () => 
     const remainingSeconds = useRemainingSeconds(endsAt);
     const label = remainingSeconds > 0 ? formatTimer(remainingSeconds) : t("microBreak.timeUp");
     return (
-        <PillButton
-            icon={ArrowCounterClockwiseIcon}
-            label={label}
-            accessibilityLabel={`${t("microBreak.restartTimer")}, ${label}`}
-            onPress={onRestart}
-        />
+        <>
+            {remainingSeconds > 0 && <KeepAwake />}
+            <PillButton
+                icon={ArrowCounterClockwiseIcon}
+                label={label}
+                accessibilityLabel={`${t("microBreak.restartTimer")}, ${label}`}
+                onPress={onRestart}
+            />
+        </>
     );
 }
 

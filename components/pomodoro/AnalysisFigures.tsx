@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ProgressBar } from "@/components/charts/ProgressBar";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Flex";
+import { SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { MISSING_VALUE } from "@/utils/formatter";
@@ -56,7 +57,7 @@ export function AnalysisFigures({ analysis }: { analysis: SessionAnalysis }): Re
             : t("pomodoro.analysis.noDifference");
 
     return (
-        <Column gap="xl">
+        <Column gap="xl" style={{ paddingBottom: SPACING.lg }}>
             <Column gap="sm">
                 <Figure
                     label={t("pomodoro.analysis.completionRate")}

@@ -12,7 +12,8 @@ export const frogs = defineMessages({
         placeholder: { day: "What matters most today?", week: "What matters most this week?" },
         deleted: "Frog deleted",
         startFocus: "Focus on {{text}}",
-        limit: "Three is the limit. Delete a frog to make room for another.",
+        limit: "Three is the limit. Delete one to add another.",
+        recent: { day: "Recent days", week: "Recent weeks" },
         summary: {
             emptyTitle: "No frogs yet",
             emptyMessage: {
@@ -21,14 +22,14 @@ export const frogs = defineMessages({
             },
             remaining_one: "{{count}} frog to go",
             remaining_other: "{{count}} frogs to go",
-            advice: "Start with the one you most want to avoid.",
+            advice: "Start with the hardest one.",
             unfinished: "{{count}} left unfinished",
             allDone: "All done",
             allDoneMessage: "What mattered most is finished.",
         },
         past: {
             title: { day: "No frogs that day", week: "No frogs that week" },
-            message: "The frogs you choose stay here to look back on.",
+            message: "Frogs you choose are kept here.",
             action: { day: "Back to today", week: "Back to this week" },
         },
         carryOver: {
@@ -41,10 +42,11 @@ export const frogs = defineMessages({
             title: "Link an event",
             hint: "A linked frog and its event are ticked off together.",
             remove: "Remove link",
+            openCalendar: "Open calendar",
             emptyTitle: "No events to link",
             emptyMessage: {
-                day: "Events in your calendar for this day appear here.",
-                week: "Events in your calendar for this week appear here.",
+                day: "Your calendar has nothing on this day.",
+                week: "Your calendar has nothing in this week.",
             },
         },
     },
@@ -60,6 +62,7 @@ export const frogs = defineMessages({
         deleted: "已删除青蛙",
         startFocus: "专注于{{text}}",
         limit: "最多三只。删除一只后才能再添加。",
+        recent: { day: "最近几天", week: "最近几周" },
         summary: {
             emptyTitle: "还没有青蛙",
             emptyMessage: {
@@ -87,8 +90,9 @@ export const frogs = defineMessages({
             title: "关联日程",
             hint: "关联后，青蛙和日程会一起完成。",
             remove: "取消关联",
+            openCalendar: "打开日历",
             emptyTitle: "没有可关联的日程",
-            emptyMessage: { day: "日历中这一天的日程会显示在这里。", week: "日历中这一周的日程会显示在这里。" },
+            emptyMessage: { day: "日历中这一天还没有日程。", week: "日历中这一周还没有日程。" },
         },
     },
 });

@@ -33,7 +33,7 @@ export const pomodoro = defineMessages({
         },
         history: {
             title: "History",
-            empty: "No sessions yet. Start one and it will be listed here when it ends.",
+            empty: "No sessions yet. Each one is listed here when it ends.",
             dayTotal_one: "{{duration}} in {{count}} session",
             dayTotal_other: "{{duration}} in {{count}} sessions",
             noDistractions: "No distractions",

@@ -32,15 +32,15 @@ export function NeckRotation(): ReactElement {
 export function ShoulderShrug(): ReactElement {
     return (
         <>
-            <Layer origin={[96, 158]} rotate={[-6, 26]}>
-                <Path d="M86 158L60 162" stroke={shirt} strokeWidth={32} />
+            <Layer origin={[96, 158]} rotate={[-8, 18]}>
+                <Path d="M78 158L55 160" stroke={shirt} strokeWidth={32} />
             </Layer>
-            <Layer origin={[104, 158]} rotate={[6, -26]}>
-                <Path d="M114 158L140 162" stroke={shirt} strokeWidth={32} />
+            <Layer origin={[104, 158]} rotate={[8, -18]}>
+                <Path d="M122 158L145 160" stroke={shirt} strokeWidth={32} />
             </Layer>
-            <Layer translateY={[22, 0]}>
-                <Path d="M60 142L52 200M140 142L148 200" stroke={shirt} strokeWidth={32} />
-                <Arrow path="M46 106V78M38 86L46 77L54 86M154 106V78M146 86L154 77L162 86" />
+            <Layer translateY={[18.5, 0]}>
+                <Path d="M57.6 147.2L53 200M142.4 147.2L147 200" stroke={shirt} strokeWidth={32} />
+                <Arrow path="M48 116V88M40 96L48 87L56 96M152 116V88M144 96L152 87L160 96" />
             </Layer>
             <Layer>
                 <Neck />
