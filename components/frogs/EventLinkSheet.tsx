@@ -3,16 +3,15 @@ import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CategoryBar } from "@/components/calendar/CategoryBar";
 import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/Divider";
-import { Dot } from "@/components/ui/Dot";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { List } from "@/components/ui/List";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryView } from "@/components/ui/QueryView";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToday } from "@/hooks/useClock";
-import { useColors } from "@/hooks/useColors";
 import { useOccurrences } from "@/hooks/useEvents";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getOccurrenceId, type Occurrence } from "@/utils/events";
@@ -32,7 +31,6 @@ interface EventLinkSheetProps {
 
 export function EventLinkSheet({ period, range, isLinked, onSelect, onClose }: EventLinkSheetProps): ReactElement {
     const { t } = useTranslation();
-    const colors = useColors();
     const formatter = useFormatter();
     const today = useToday();
     const occurrencesQuery = useOccurrences(range);
@@ -42,7 +40,7 @@ export function EventLinkSheet({ period, range, isLinked, onSelect, onClose }: E
             <ListRow
                 label={item.title}
                 caption={formatOccurrenceStart(item, today, formatter)}
-                accessory={<Dot color={colors.category[item.category]} size={8} />}
+                accessory={<CategoryBar category={item.category} height={16} />}
                 value={t(`events.categories.${item.category}`)}
                 onPress={() => onSelect(item)}
             />
