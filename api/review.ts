@@ -6,8 +6,8 @@ import { isAchievedInRange } from "./achievements";
 import { isInRange } from "./database/queries";
 import { achievements } from "./database/schema/achievements";
 import { bookmarks } from "./database/schema/bookmarks";
+import { selectFocusTotals } from "./pomodoro/history";
 import type { Services } from "./services";
-import { selectFocusMinutes } from "./statistics/focus";
 
 /** Returns the records of `days`, oldest first. */
 export function getReview({ database }: Services, days: ReviewDays): Promise<Review> {
@@ -19,7 +19,7 @@ export function getReview({ database }: Services, days: ReviewDays): Promise<Rev
             .from(achievements)
             .where(isAchievedInRange(range))
             .orderBy(achievements.date, sql`rowid`),
-        focusMin: await selectFocusMinutes(db, range),
+        focusMin: (await selectFocusTotals(db, range)).focusMin,
         learnedBookmarks: await db
             .select({ title: bookmarks.title, category: bookmarks.category })
             .from(bookmarks)

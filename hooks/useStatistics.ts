@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { getFocusMinutes } from "@/api/statistics/focus";
+import { getFocusTotals } from "@/api/pomodoro/history";
 import { getStatistics } from "@/api/statistics/summary";
 import { getPeriodRange, type Period, shiftPeriod } from "@/utils/periods";
 import type { Statistics } from "@/utils/statistics";
@@ -30,7 +30,8 @@ export function useStatistics(period: Period, offset: number): UseQueryResult<St
 
 export function useWeekFocusMinutes(): UseQueryResult<number> {
     const range = getPeriodRange("week", useToday());
-    return useRead(createQueryKey(["pomodoroSessions"], "focusMinutes", range), (services) =>
-        getFocusMinutes(services, range),
+    return useRead(
+        createQueryKey(["pomodoroSessions"], "weekFocusMinutes", range),
+        async (services) => (await getFocusTotals(services, range)).focusMin,
     );
 }

@@ -35,9 +35,16 @@ export interface EventStatistics {
     workLifeBalance: Comparison<WorkLifeBalance>;
 }
 
-export interface AchievementStatistics {
-    /** An achievement has no time of day, so these buckets are days in every period. */
+export interface SeriesStatistics {
+    focusMin: Series;
+    distractions: Series;
+    /** An achievement has no time of day, so hourly `bucketValues` have no meaning beyond their sum. */
     achievements: Series;
+    learnedBookmarks: Series;
+    breaks: Series;
+}
+
+export interface MilestoneStatistics {
     /** The number of achievements dated before the end of the period. */
     cumulativeAchievementCount: number;
     /** The milestones reached in the period. */
@@ -48,16 +55,12 @@ export interface MeetingCostComparison extends Comparison<number> {
     currency: string;
 }
 
-export interface Statistics extends EventStatistics, AchievementStatistics {
+export interface Statistics extends SeriesStatistics, EventStatistics, MilestoneStatistics {
     period: Period;
     range: DateRange;
     /** The hours of a day, or the days of a week or month. */
     buckets: DateRange[];
-    focusMin: Series;
-    distractions: Series;
     leastDistractedDayPart: DayPart | null;
-    learnedBookmarks: Series;
-    breaks: Series;
     meetingCosts: MeetingCostComparison[];
 }
 

@@ -1,33 +1,47 @@
-import { sql, type SQLWrapper } from "drizzle-orm";
-import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import { sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
-import type { DateRange } from "@/utils/periods";
-import type { Series } from "@/utils/statistics";
+import { achievements } from "@/api/database/schema/achievements";
+import { bookmarks } from "@/api/database/schema/bookmarks";
+import { breakLogs } from "@/api/database/schema/breakLogs";
+import { pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
+import { type DateRange, getDayKey } from "@/utils/periods";
+import type { Series, SeriesStatistics } from "@/utils/statistics";
 
-/** Returns the JSON `[start, end]` pairs that `selectSeries` takes. `formatBound` gives the format of its time column. */
-export function serializeBounds(
-    previousRange: DateRange,
-    buckets: DateRange[],
-    formatBound: (date: Date) => string,
-): string {
-    return JSON.stringify([previousRange, ...buckets].map(({ start, end }) => [formatBound(start), formatBound(end)]));
-}
-
-/** Sums `amount`, or counts the rows, in each range of `bounds`. Each sum is one scan of the index on `timeColumn`. */
+/**
+ * Totals each series in `previousRange` and in every bucket; each total is one index range scan. Ranges are passed in
+ * because SQLite cannot compute the bounds of local days.
+ */
 export async function selectSeries(
     db: Executor,
-    bounds: string,
-    timeColumn: SQLiteColumn,
-    amount: SQLWrapper = sql`1`,
-): Promise<Series> {
-    const rows = await db.values<[number]>(sql`
-        select (
-            select total(${amount}) from ${timeColumn.table}
-            where ${timeColumn} >= bounds.value ->> 0 and ${timeColumn} < bounds.value ->> 1
+    previousRange: DateRange,
+    buckets: DateRange[],
+): Promise<SeriesStatistics> {
+    const bounds = [previousRange, ...buckets].map(({ start, end }) => [start, end, getDayKey(start), getDayKey(end)]);
+    const rows = await db.values<number[]>(sql`
+        with ranges (rangeIndex, rangeStart, rangeEnd, startDay, endDay) as materialized (
+            select key, value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${JSON.stringify(bounds)})
         )
-        from json_each(${bounds}) as bounds
-        order by bounds.key`);
-    const [previous = 0, ...bucketValues] = rows.flat();
-    return { current: bucketValues.reduce((sum, value) => sum + value, 0), previous, bucketValues };
+        select
+            (select total(actualMin) from ${pomodoroSessions}
+                where start >= rangeStart and start < rangeEnd and state = 'completed'),
+            (select total(distractions) from ${pomodoroSessions} where start >= rangeStart and start < rangeEnd),
+            (select count(*) from ${achievements} where date >= startDay and date < endDay),
+            (select count(*) from ${bookmarks} where doneAt >= rangeStart and doneAt < rangeEnd),
+            (select count(*) from ${breakLogs} where at >= rangeStart and at < rangeEnd)
+        from ranges
+        order by rangeIndex`);
+
+    function readSeries(columnIndex: number): Series {
+        const [previous = 0, ...bucketValues] = rows.map((row) => Number(row[columnIndex]));
+        return { current: bucketValues.reduce((sum, value) => sum + value, 0), previous, bucketValues };
+    }
+
+    return {
+        focusMin: readSeries(0),
+        distractions: readSeries(1),
+        achievements: readSeries(2),
+        learnedBookmarks: readSeries(3),
+        breaks: readSeries(4),
+    };
 }

@@ -3,9 +3,6 @@ import { lt } from "drizzle-orm";
 import { selectReachedMilestones } from "@/api/achievements";
 import type { Executor } from "@/api/database/database";
 import { achievements } from "@/api/database/schema/achievements";
-import { bookmarks } from "@/api/database/schema/bookmarks";
-import { breakLogs } from "@/api/database/schema/breakLogs";
-import { pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
 import { selectOccurrences } from "@/api/events/occurrences";
 import { selectMeetingTotals } from "@/api/meetingLogs";
 import { selectLeastDistractedDayPart } from "@/api/pomodoro/analysis";
@@ -13,7 +10,7 @@ import type { Services } from "@/api/services";
 import { calculateTaskCompletion, calculateWorkLifeBalance } from "@/utils/eventStatistics";
 import { type DateRange, getDayKey, getPeriodRange, type Period, shiftPeriod } from "@/utils/periods";
 import {
-    type AchievementStatistics,
+    type MilestoneStatistics,
     type Comparison,
     type EventStatistics,
     type MeetingCostComparison,
@@ -22,8 +19,7 @@ import {
     type Statistics,
 } from "@/utils/statistics";
 
-import { FOCUS_MINUTES } from "./focus";
-import { selectSeries, serializeBounds } from "./series";
+import { selectSeries } from "./series";
 
 async function selectEventStatistics(
     db: Executor,
@@ -42,14 +38,9 @@ async function selectEventStatistics(
     };
 }
 
-async function selectAchievementStatistics(
-    db: Executor,
-    { current, previous }: Comparison<DateRange>,
-): Promise<AchievementStatistics> {
-    const [startDay, endDay] = [getDayKey(current.start), getDayKey(current.end)];
-    const bounds = serializeBounds(previous, splitIntoDays(current), getDayKey);
+async function selectMilestoneStatistics(db: Executor, range: DateRange): Promise<MilestoneStatistics> {
+    const [startDay, endDay] = [getDayKey(range.start), getDayKey(range.end)];
     return {
-        achievements: await selectSeries(db, bounds, achievements.date),
         cumulativeAchievementCount: await db.$count(achievements, lt(achievements.date, endDay)),
         milestones: (await selectReachedMilestones(db)).filter(({ date }) => date >= startDay && date < endDay),
     };
@@ -71,18 +62,14 @@ export function getStatistics({ database }: Services, period: Period, date: Date
     const range = getPeriodRange(period, date);
     const ranges = { current: range, previous: getPeriodRange(period, shiftPeriod(period, range.start, -1)) };
     const buckets = period === "day" ? splitIntoHours(range) : splitIntoDays(range);
-    const bounds = serializeBounds(ranges.previous, buckets, (bound) => bound.toISOString());
     return database.read(async (db) => ({
         period,
         range,
         buckets,
-        focusMin: await selectSeries(db, bounds, pomodoroSessions.start, FOCUS_MINUTES),
-        distractions: await selectSeries(db, bounds, pomodoroSessions.start, pomodoroSessions.distractions),
         leastDistractedDayPart: await selectLeastDistractedDayPart(db, range),
-        learnedBookmarks: await selectSeries(db, bounds, bookmarks.doneAt),
-        breaks: await selectSeries(db, bounds, breakLogs.at),
         meetingCosts: await selectMeetingCosts(db, ranges),
+        ...(await selectSeries(db, ranges.previous, buckets)),
         ...(await selectEventStatistics(db, ranges)),
-        ...(await selectAchievementStatistics(db, ranges)),
+        ...(await selectMilestoneStatistics(db, range)),
     }));
 }
