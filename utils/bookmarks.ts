@@ -76,9 +76,12 @@ export function calculateLearningRate({ doneCount, totalCount }: LearningProgres
     return totalCount === 0 ? null : doneCount / totalCount;
 }
 
-/** Returns `url` without its scheme, a leading "www." and a trailing slash. */
-export function shortenUrl(url: string): string {
-    return url.replace(WEB_SCHEME, "").replace(/^www\.|\/$/g, "");
+/** Returns the host of a stored `url`, without a leading "www.". */
+export function getSiteName(url: string): string {
+    return url
+        .replace(WEB_SCHEME, "")
+        .replace(/[/?#].*/, "")
+        .replace(/^(.*@)?(www\.)?/, "");
 }
 
 /** Clears each condition of `filter` that would hide `bookmark`. */

@@ -35,7 +35,7 @@ export function ColumnBars({
     const barWidth = Math.min(MAX_BAR_WIDTH, Math.round(columnWidth * BAR_WIDTH_RATIO));
     const spacing = columnWidth - barWidth;
     return (
-        <Animated.View style={[styles.bars, { height }, fillStyle]}>
+        <Animated.View style={[styles.bars, { height, paddingLeft: spacing / 2 }, fillStyle]}>
             <BarChart
                 data={values.map((value, index) => ({
                     value,
@@ -48,7 +48,7 @@ export function ColumnBars({
                 barWidth={barWidth}
                 barBorderRadius={barWidth * BAR_RADIUS_RATIO}
                 spacing={spacing}
-                initialSpacing={spacing / 2}
+                initialSpacing={0}
                 endSpacing={0}
                 xAxisThickness={0}
                 xAxisLabelsHeight={0}
@@ -56,7 +56,8 @@ export function ColumnBars({
                 yAxisLabelWidth={0}
                 yAxisExtraHeight={0}
                 hideAxesAndRules
-                disablePress
+                // Without a pointer configuration, BarChart wraps its bars in an unlabelled, focusable Pressable.
+                pointerConfig={{}}
                 disableScroll
             />
         </Animated.View>

@@ -9,7 +9,7 @@ import { Row } from "@/components/ui/Flex";
 import { TaskTitle } from "@/components/ui/TaskTitle";
 import { Touchable } from "@/components/ui/Touchable";
 import { useSetBookmarkDone } from "@/hooks/useBookmarks";
-import { type Bookmark, shortenUrl } from "@/utils/bookmarks";
+import { type Bookmark, getSiteName } from "@/utils/bookmarks";
 
 import { OpenLinkButton } from "./OpenLinkButton";
 
@@ -23,7 +23,7 @@ export function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElem
     const setBookmarkDone = useSetBookmarkDone();
     const { id, title, url } = bookmark;
     const categoryLabel = t(`learning.categories.${bookmark.category}`);
-    const caption = url ? `${categoryLabel} · ${shortenUrl(url)}` : categoryLabel;
+    const caption = url ? `${categoryLabel} · ${getSiteName(url)}` : categoryLabel;
     return (
         <Card>
             <Row gap="md">

@@ -30,7 +30,7 @@ export const learning = defineMessages({
         empty: {
             bookmarks: {
                 title: "No bookmarks yet",
-                message: "Keep the articles, videos and courses you want to learn from, and tick them off as you go.",
+                message: "Save the articles and courses you want to learn from, then tick them off.",
             },
             stats: { title: "No stats yet", message: "Add a bookmark to see your completion rate in each category." },
         },

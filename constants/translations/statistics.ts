@@ -31,7 +31,7 @@ export const statistics = defineMessages({
         completion: {
             title: "Task completion",
             noEvents: "no events end in this period",
-            empty: "Tick off events to see how much you get done.",
+            empty: "Tick off events to track your progress.",
             action: "Add an event",
         },
         distractions: {
@@ -42,12 +42,12 @@ export const statistics = defineMessages({
         achievements: {
             title: "Achievements",
             progress: "{{total}} of {{milestone}} towards the next milestone",
-            empty: "Each win you note brings the next milestone closer.",
+            empty: "Each win brings a milestone closer.",
             action: "Note an achievement",
         },
         learning: {
             title: "Learning completed",
-            empty: "A bookmark counts on the day you tick it off.",
+            empty: "Bookmarks you tick off count here.",
             action: "Open your bookmarks",
         },
         breaks: {
