@@ -20,35 +20,20 @@ import {
 } from "@/utils/microBreaks";
 import { getPeriodRange } from "@/utils/periods";
 
-import { createQueryKey, type Resource } from "./queryKeys";
+import { createQueryKey } from "./queryKeys";
 import { showToast } from "./toasts";
 import { useClockValue, useToday } from "./useClock";
 import { useRead } from "./useRead";
 import { useWrite, type Write } from "./useWrite";
 
-const SCHEDULE_RESOURCES: Resource[] = ["breakSettings", "events", "pomodoroSessions"];
-
-/** Calls `refetch` when the ISO instant `expiresAt` passes. */
-function useRefetchAt(expiresAt: string | null | undefined, refetch: () => unknown): void {
-    const hasExpired = useClockValue((now) => (expiresAt ? expiresAt <= now.toISOString() : false));
-    useEffect(() => {
-        if (hasExpired) refetch();
-    }, [hasExpired, refetch]);
-}
-
+/** Refetches when the break's time passes, also if no notification is delivered. */
 export function useNextPlannedBreak(): UseQueryResult<PlannedBreak | null> {
-    const query = useRead(createQueryKey(SCHEDULE_RESOURCES, "nextPlannedBreak"), getNextBreak);
-    useRefetchAt(query.data?.at, query.refetch);
-    return query;
-}
-
-/** The data is the ISO instant of the next break, or null if none is planned. */
-export function useNextBreak(): UseQueryResult<string | null> {
-    const query = useRead(
-        createQueryKey(SCHEDULE_RESOURCES, "nextBreak"),
-        async (services) => (await getNextBreak(services))?.at ?? null,
-    );
-    useRefetchAt(query.data, query.refetch);
+    const query = useRead(createQueryKey(["breakSettings", "events", "pomodoroSessions"], "nextBreak"), getNextBreak);
+    const { data: nextBreak, refetch } = query;
+    const hasPassed = useClockValue((now) => (nextBreak ? nextBreak.at <= now.toISOString() : false));
+    useEffect(() => {
+        if (hasPassed) void refetch();
+    }, [hasPassed, refetch]);
     return query;
 }
 

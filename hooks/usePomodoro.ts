@@ -70,14 +70,6 @@ export function useDayFocusTotals(day: Date): UseQueryResult<FocusTotals> {
     );
 }
 
-export function useTodayFocusMinutes(): UseQueryResult<number> {
-    const range = getPeriodRange("day", useToday());
-    return useRead(
-        createQueryKey(["pomodoroSessions"], "todayFocusMinutes", range),
-        async (services) => (await getFocusTotals(services, range)).focusMin,
-    );
-}
-
 export function useFinishedSessions(): PagedQuery<PomodoroSession> {
     return usePagedRead(createQueryKey(["pomodoroSessions"], "finished"), listFinishedSessions);
 }

@@ -1,3 +1,4 @@
+import { groupItems } from "./groups";
 import type { PomodoroSession } from "./pomodoro";
 
 const DAY_PARTS = ["morning", "afternoon", "evening", "night"] as const;
@@ -35,15 +36,9 @@ function sumField(sessions: FinishedSession[], fieldName: "actualMin" | "distrac
 
 /** Rates are per hour of focus, so that sessions abandoned early do not make their part of the day look calm. */
 function calculateDayPartRates(sessions: FinishedSession[]): DayPartRate[] {
-    const sessionsByDayPart: Record<DayPart, FinishedSession[]> = {
-        morning: [],
-        afternoon: [],
-        evening: [],
-        night: [],
-    };
-    for (const session of sessions) sessionsByDayPart[getDayPart(new Date(session.start))].push(session);
+    const sessionsByDayPart = groupItems(sessions, ({ start }) => getDayPart(new Date(start)));
     return DAY_PARTS.flatMap((dayPart) => {
-        const dayPartSessions = sessionsByDayPart[dayPart];
+        const dayPartSessions = sessionsByDayPart.get(dayPart) ?? [];
         const focusMin = sumField(dayPartSessions, "actualMin");
         if (dayPartSessions.length < MIN_SESSIONS_PER_DAY_PART || focusMin === 0) return [];
         return { dayPart, distractionsPerHour: (sumField(dayPartSessions, "distractions") * 60) / focusMin };

@@ -93,6 +93,35 @@ describe("timer", () => {
     });
 });
 
+describe("on Home", () => {
+    test("the bar of a running session opens the timer", async () => {
+        await renderRunningSession();
+        await pressButton("Back");
+
+        await pressButton("Open the timer: Pomodoro, Focusing");
+
+        expect(screen.getByRole("timer")).toBeOnTheScreen();
+    });
+
+    test("the bar pauses the session", async () => {
+        await renderRunningSession();
+        await pressButton("Back");
+
+        await pressButton("Pause");
+
+        expect(screen.getByRole("button", { name: "Open the timer: Pomodoro, Paused" })).toBeOnTheScreen();
+    });
+
+    test("a session completes without its screen", async () => {
+        const services = await renderRunningSession();
+        await pressButton("Back");
+
+        await advanceTime(services, 25 * MINUTE_MS);
+
+        expect(await screen.findByLabelText("Focus, 25 min")).toBeOnTheScreen();
+    });
+});
+
 describe("breaks", () => {
     test.each([
         [0, "Short break", "05:00"],

@@ -67,7 +67,8 @@ interface RecentPeriodsProps {
 /** Shows the share of finished frogs in each of the latest periods. */
 export function RecentPeriods({ period, selectedOffset, onSelect }: RecentPeriodsProps): ReactElement {
     const { t } = useTranslation();
-    const offsets = useIsCompact() ? COMPACT_OFFSETS : OFFSETS;
+    // The label of a week is wider than that of a day.
+    const offsets = useIsCompact() || period === "week" ? COMPACT_OFFSETS : OFFSETS;
     return (
         <Section title={t(`frogs.recent.${period}`)}>
             <Row align="stretch">

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProgressBar } from "@/components/charts/ProgressBar";
+import { MetricSection } from "@/components/statistics/MetricSection";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/layout";
@@ -9,24 +10,6 @@ import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { MISSING_VALUE } from "@/utils/formatter";
 import { type DayPartRate, MIN_SESSIONS_PER_DAY_PART, type SessionAnalysis } from "@/utils/pomodoroAnalysis";
-
-interface FigureProps {
-    label: string;
-    value: string;
-    caption?: string;
-}
-
-function Figure({ label, value, caption }: FigureProps): ReactElement {
-    return (
-        <Column accessible role="group" aria-label={`${label}, ${value}`} accessibilityHint={caption}>
-            <AppText variant="title">{label}</AppText>
-            <Row gap="md" align="baseline" wraps>
-                <AppText variant="largeFigure">{value}</AppText>
-                {caption ? <AppText variant="caption">{caption}</AppText> : null}
-            </Row>
-        </Column>
-    );
-}
 
 function DayPartBars({ rates }: { rates: DayPartRate[] }): ReactElement[] {
     const { t } = useTranslation();
@@ -51,34 +34,31 @@ export function AnalysisFigures({ analysis }: { analysis: SessionAnalysis }): Re
     const { t } = useTranslation();
     const { formatNumber, formatPercent } = useFormatter();
     const { sessionCount, completedCount, distractionCount, dayPartRates, leastDistractedDayPart } = analysis;
-    const missingDayPartReason =
-        dayPartRates.length < 2
-            ? t("pomodoro.analysis.notEnoughData", { count: MIN_SESSIONS_PER_DAY_PART })
-            : t("pomodoro.analysis.noDifference");
+    const completion = {
+        value: formatPercent(completedCount / sessionCount),
+        note: t("common.fraction", { part: completedCount, total: sessionCount }),
+    };
+    const distractions = {
+        value: formatNumber(distractionCount / sessionCount, 1),
+        note: t("pomodoro.analysis.distractionTotal", { count: distractionCount }),
+    };
+    const canCompare = dayPartRates.length >= 2;
+    const missingReason = canCompare
+        ? t("pomodoro.analysis.noDifference")
+        : t("pomodoro.analysis.notEnoughData", { count: MIN_SESSIONS_PER_DAY_PART });
+    const bestTime = leastDistractedDayPart
+        ? { value: t(`pomodoro.dayParts.${leastDistractedDayPart}`), note: t("pomodoro.analysis.bestTimeNote") }
+        : { value: MISSING_VALUE, note: missingReason };
 
     return (
         <Column gap="xl" style={{ paddingBottom: SPACING.lg }}>
-            <Column gap="sm">
-                <Figure
-                    label={t("pomodoro.analysis.completionRate")}
-                    value={formatPercent(completedCount / sessionCount)}
-                    caption={t("common.fraction", { part: completedCount, total: sessionCount })}
-                />
+            <MetricSection title={t("pomodoro.analysis.completionRate")} totals={[completion]}>
                 <ProgressBar progress={completedCount / sessionCount} />
-            </Column>
-            <Figure
-                label={t("pomodoro.analysis.distractionsPerSession")}
-                value={formatNumber(distractionCount / sessionCount, 1)}
-                caption={t("pomodoro.analysis.distractionTotal", { count: distractionCount })}
-            />
-            <Column gap="md">
-                <Figure
-                    label={t("pomodoro.analysis.bestTime")}
-                    value={leastDistractedDayPart ? t(`pomodoro.dayParts.${leastDistractedDayPart}`) : MISSING_VALUE}
-                />
-                {!leastDistractedDayPart && <AppText variant="caption">{missingDayPartReason}</AppText>}
-                {dayPartRates.length >= 2 && <DayPartBars rates={dayPartRates} />}
-            </Column>
+            </MetricSection>
+            <MetricSection title={t("pomodoro.analysis.distractionsPerSession")} totals={[distractions]} />
+            <MetricSection title={t("pomodoro.analysis.bestTime")} totals={[bestTime]}>
+                {canCompare && <DayPartBars rates={dayPartRates} />}
+            </MetricSection>
         </Column>
     );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Flex";
+import { TimeColumn } from "@/components/ui/TimeColumn";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -29,9 +30,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
     return (
         <Touchable aria-label={[startTime, title, result, distractions].join(", ")} onPress={() => onPress()}>
             <Row gap="md" style={styles.row}>
-                <AppText variant="caption" style={styles.time}>
-                    {startTime}
-                </AppText>
+                <TimeColumn>{startTime}</TimeColumn>
                 <Column grows>
                     <AppText numberOfLines={2}>{title}</AppText>
                     <AppText variant="caption">{distractions}</AppText>
@@ -44,5 +43,4 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
 
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.md },
-    time: { minWidth: 44, fontVariant: ["tabular-nums"] },
 });

@@ -70,7 +70,7 @@ export const frogs = defineMessages({
                 week: "“青蛙”是重要却容易拖延的事。为本周选出最多三件。",
             },
             remaining_other: "还剩 {{count}} 只青蛙",
-            advice: "先从最不想做的那件开始。",
+            advice: "先从最难的那件开始。",
             unfinished: "{{count}} 只未完成",
             allDone: "全部完成",
             allDoneMessage: "最重要的事都做完了。",

@@ -8,7 +8,7 @@ test("a reminder opens its exercise, and Done counts it", async ({ app, page }) 
     await expect(app.getText("Next break · Today")).toBeVisible();
 
     await page.clock.fastForward("10:00");
-    await app.getText("Time for a micro break").click();
+    await app.pressButton("Open");
     await app.getControl("dialog", "Neck rotation").getByRole("button", { name: "Done" }).click();
 
     await expect(app.getText("1 done today")).toBeVisible();

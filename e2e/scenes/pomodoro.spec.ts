@@ -33,6 +33,12 @@ defineScenes("pomodoro", async (app, captureScene) => {
     await page.clock.runFor("01");
     await captureScene("pomodoro");
 
+    await app.pressButton(t("common.back"));
+    await captureScene("pomodoro-home");
+    await app.pressButton(
+        t("pomodoro.openTimer", { title: "Review the Berlin contract", state: t("pomodoro.states.running") }),
+    );
+
     await app.pressButton(t("pomodoro.pause"));
     await captureScene("pomodoro-paused");
 

@@ -33,10 +33,10 @@ export function ShoulderShrug(): ReactElement {
     return (
         <>
             <Layer origin={[96, 158]} rotate={[-8, 18]}>
-                <Path d="M78 158L55 160" stroke={shirt} strokeWidth={32} />
+                <Path d="M78 153L55 160" stroke={shirt} strokeWidth={32} />
             </Layer>
             <Layer origin={[104, 158]} rotate={[8, -18]}>
-                <Path d="M122 158L145 160" stroke={shirt} strokeWidth={32} />
+                <Path d="M122 153L145 160" stroke={shirt} strokeWidth={32} />
             </Layer>
             <Layer translateY={[18.5, 0]}>
                 <Path d="M57.6 147.2L53 200M142.4 147.2L147 200" stroke={shirt} strokeWidth={32} />
