@@ -27,9 +27,12 @@ test("the ring shows the remaining time under reduced motion", async ({ app, pag
     await page.clock.fastForward("10:00");
 
     const getElapsedRatio = () =>
-        page.locator("circle[stroke-dasharray]").evaluate((arc) => {
-            const { strokeDashoffset, strokeDasharray } = getComputedStyle(arc);
-            return parseFloat(strokeDashoffset) / parseFloat(strokeDasharray);
-        });
+        page
+            .locator("circle[stroke-dasharray]")
+            .filter({ visible: true })
+            .evaluate((arc) => {
+                const { strokeDashoffset, strokeDasharray } = getComputedStyle(arc);
+                return parseFloat(strokeDashoffset) / parseFloat(strokeDasharray);
+            });
     await expect.poll(getElapsedRatio).toBeCloseTo(0.4, 1);
 });
