@@ -4,7 +4,9 @@ import { memoize } from "./memoize";
 
 export const MAX_OCCURRENCE_COUNT = 10_000;
 export const MAX_REPEAT_INTERVAL = 999;
-const MAX_OCCURRENCES_PER_DAY = 24;
+const MAX_TIMES_PER_DAY = 24;
+/** Lower, because the end of a rule without a weekly cycle is found by listing its times. */
+const MAX_TIMES_PER_DAY_WITHOUT_CYCLE = 4;
 
 /** In ISO order: the weekday number is the index plus 1. */
 export const WEEKDAY_CODES = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"];
@@ -41,6 +43,7 @@ const weekdaySchema = z
 /** "-1FR" is the last Friday. `ordinal` 0 stands for every such weekday. */
 const ordinalWeekdaySchema = z
     .string()
+    .regex(/^([+-]?\d+)?[A-Z]{2}$/)
     .transform((text) => ({ ordinal: Number(text.slice(0, -2)), weekday: text.slice(-2) }))
     .pipe(z.object({ ordinal: z.int().min(-53).max(53), weekday: weekdaySchema }));
 
@@ -78,7 +81,9 @@ export type RuleProblem = "invalid" | "tooFrequent";
 /** Returns the text of each part of `ruleText` by name. */
 export function splitRule(ruleText: string): Record<string, string> {
     const parts = ruleText.toUpperCase().replaceAll(" ", "").split(";").filter(Boolean);
-    return Object.fromEntries(parts.map((part) => part.split(/=([^]*)/, 2)));
+    return Object.fromEntries(
+        parts.map((part) => part.split("=")).map(([name, ...values]) => [name, values.join("=")]),
+    );
 }
 
 /** The inverse of `splitRule`. Omits the parts that are undefined. */
@@ -101,10 +106,17 @@ export function parseRule(ruleText: string): RecurrenceRule {
     return rule;
 }
 
-function isTooFrequent({ FREQ, COUNT = 0, BYHOUR, BYMINUTE, BYSECOND }: RecurrenceRule): boolean {
+/** Returns true if `rule` selects the same times in every run of INTERVAL weeks. */
+export function hasWeeklyCycle({ FREQ, BYMONTH, BYWEEKNO, BYYEARDAY, BYMONTHDAY }: RecurrenceRule): boolean {
+    return FREQ !== "MONTHLY" && FREQ !== "YEARLY" && !(BYMONTH || BYWEEKNO || BYYEARDAY || BYMONTHDAY);
+}
+
+function isTooFrequent(rule: RecurrenceRule): boolean {
+    const { FREQ, COUNT = 0, BYHOUR, BYMINUTE, BYSECOND } = rule;
     if (FREQ === "SECONDLY" || FREQ === "MINUTELY" || COUNT > MAX_OCCURRENCE_COUNT) return true;
     const hourCount = BYHOUR?.length ?? (FREQ === "HOURLY" ? 24 : 1);
-    return hourCount * (BYMINUTE?.length ?? 1) * (BYSECOND?.length ?? 1) > MAX_OCCURRENCES_PER_DAY;
+    const timesPerDay = hourCount * (BYMINUTE?.length ?? 1) * (BYSECOND?.length ?? 1);
+    return timesPerDay > (hasWeeklyCycle(rule) ? MAX_TIMES_PER_DAY : MAX_TIMES_PER_DAY_WITHOUT_CYCLE);
 }
 
 /** Returns why `ruleText` cannot be stored, or null if it can. */

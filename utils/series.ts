@@ -4,7 +4,7 @@ import { DAYS_PER_WEEK, toEpochDay } from "./epochDays";
 import type { SeriesTiming } from "./events";
 import { CALENDAR_END_TIME, getSeriesZone, getStartWallTime, listSearchRanges, type TimeRange } from "./eventTimes";
 import { memoize } from "./memoize";
-import { parseRule, type RecurrenceRule } from "./recurrenceRule";
+import { hasWeeklyCycle, parseRule } from "./recurrenceRule";
 import { createRulePattern, listPatternTimes, type RulePattern } from "./rulePattern";
 import { toInstant, toWallTime } from "./timeZones";
 
@@ -38,10 +38,6 @@ export function findPatternTime(pattern: RulePattern, startTime: number, index =
         skippedCount += times.length;
     }
     return undefined;
-}
-
-function hasWeeklyCycle({ FREQ, BYMONTH, BYWEEKNO, BYYEARDAY, BYMONTHDAY }: RecurrenceRule): boolean {
-    return FREQ !== "MONTHLY" && FREQ !== "YEARLY" && !(BYMONTH || BYWEEKNO || BYYEARDAY || BYMONTHDAY);
 }
 
 /** Returns the wall time of repetition number `repetitionCount`; the first repetition is the second occurrence. */

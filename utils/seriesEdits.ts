@@ -11,7 +11,7 @@ import {
     moveEventToDay,
 } from "./eventTimes";
 import { joinRule, parseRule, splitRule } from "./recurrenceRule";
-import { adaptRecurrenceRule, parseRepeatSettings } from "./repeatSettings";
+import { adaptRecurrenceRule, buildRecurrenceRule, parseRepeatSettings } from "./repeatSettings";
 import { createSeriesPattern, findPatternTime, listSeriesStarts } from "./series";
 import { toInstant } from "./timeZones";
 
@@ -99,6 +99,17 @@ function createDayMapping(occurrence: Series, targetDay: number): DayMapping {
     return (day) => (getWeekday(day) === getWeekday(sourceDay) ? day + dayShift : day);
 }
 
+/** Postpones the end date of `next` if the last occurrence of `previous` has moved past it. */
+function keepLastOccurrence({ previous, next, mapDay }: SeriesChange): Series {
+    const settings = parseRepeatSettings(next);
+    if (mapDay === keepDay || settings?.end.type !== "date") return next;
+    const lastStart =
+        listSeriesStarts(previous, { start: -Infinity, end: Infinity }).at(-1) ?? Date.parse(previous.start);
+    const lastDay = formatEventTime(mapDay(getStartDay(moveEvent(previous, lastStart))) * DAY_MS, true);
+    if (lastDay <= settings.end.lastDay) return next;
+    return { ...next, recurrenceRule: buildRecurrenceRule({ ...settings, end: { type: "date", lastDay } }, next) };
+}
+
 /**
  * Applies the edit of one occurrence to its whole series. `loaded` is the occurrence `occurrenceKey` as the editor
  * received it. Only what differs in `edited` is applied, so the edit of an override does not spread its other fields.
@@ -128,7 +139,8 @@ export function applySeriesEdit(
     };
 
     const startDay = hasNewRule || mapDay !== keepDay ? findAlignedDay(series, targetDay, firstDay) : firstDay;
-    return { previous, next: moveSeriesToDay(series, startDay), mapDay };
+    const next = moveSeriesToDay(series, startDay);
+    return { previous, next: hasNewRule ? next : keepLastOccurrence({ previous, next, mapDay }), mapDay };
 }
 
 function listStartsOnDay(series: Series, epochDay: number): number[] {

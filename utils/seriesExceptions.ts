@@ -1,11 +1,21 @@
 import type { CalendarEvent, OccurrenceStatusRow, Series } from "./events";
 import { moveEvent } from "./eventTimes";
 import { createId } from "./ids";
-import { hasSameTimes, mapOccurrenceKey, type SeriesChange } from "./seriesEdits";
+import { hasOccurrenceKey } from "./recurrence";
+import { hasSameTimes } from "./seriesEdits";
 
 export interface SeriesExceptions {
     statuses: OccurrenceStatusRow[];
     overrides: CalendarEvent[];
+}
+
+/** Returns the key of an occurrence after a change of its series, or null if the series no longer has it. */
+export type KeyMapping = (occurrenceKey: string) => string | null;
+
+export interface MappedExceptions {
+    statuses: OccurrenceStatusRow[];
+    /** Overrides and detached single events, by the key that the occurrence had before the change. */
+    eventsByPreviousKey: Map<string, CalendarEvent>;
 }
 
 /** Returns `event` as the override of the occurrence `occurrenceKey` of `series`. */
@@ -18,32 +28,51 @@ export function createOverride(
     return { ...event, id, uid: series.uid, recurrenceRule: null, seriesId: series.id, recurrenceId: occurrenceKey };
 }
 
-function mapOverride(change: SeriesChange, override: CalendarEvent): CalendarEvent[] {
-    const previousKey = override.recurrenceId ?? override.start;
-    const recurrenceId = mapOccurrenceKey(change, previousKey);
-    if (recurrenceId === null) return override.completed || override.notes !== change.next.notes ? [override] : [];
+function detachEvent(event: CalendarEvent): CalendarEvent {
+    return { ...event, id: createId(), uid: null, recurrenceRule: null, seriesId: null, recurrenceId: null };
+}
 
-    const wasMoved = !hasSameTimes(override, moveEvent(change.previous, Date.parse(previousKey)));
-    const { allDay, start, end } = wasMoved ? override : moveEvent(change.next, Date.parse(recurrenceId));
-    return [{ ...override, allDay, start, end, recurrenceId }];
+/** Returns true if `override` has the times that the rule of `series` gives its occurrence. */
+function hasGeneratedTimes(series: Series, occurrenceKey: string, override: CalendarEvent): boolean {
+    return (
+        hasOccurrenceKey(series, occurrenceKey) && hasSameTimes(override, moveEvent(series, Date.parse(occurrenceKey)))
+    );
 }
 
 /**
- * Returns the exceptions of a series after its times or rule changed. Each follows its occurrence. An occurrence that
- * the new rule omits is dropped, unless it is completed or has notes of its own: then it stays as an override.
+ * Returns the exceptions of `previous` after it became `next`. Each follows its occurrence. An occurrence that `next`
+ * lacks is dropped, unless it is completed or has notes of its own: then it is detached as a single event.
  */
-export function mapExceptions(change: SeriesChange, exceptions: SeriesExceptions): SeriesExceptions {
-    const { previous, next } = change;
-    const overrides = exceptions.overrides.flatMap((override) => mapOverride(change, override));
-    const statuses: OccurrenceStatusRow[] = [];
-    for (const row of exceptions.statuses) {
-        const occurrenceKey = mapOccurrenceKey(change, row.occurrenceKey);
-        if (occurrenceKey !== null) {
-            statuses.push({ ...row, occurrenceKey });
-        } else if (row.status === "completed") {
-            const { allDay, start, end } = moveEvent(previous, Date.parse(row.occurrenceKey));
-            overrides.push(createOverride(next, row.occurrenceKey, { ...next, allDay, start, end, completed: true }));
+export function mapExceptions(
+    previous: Series,
+    next: CalendarEvent,
+    exceptions: SeriesExceptions,
+    mapKey: KeyMapping,
+): MappedExceptions {
+    const eventsByPreviousKey = new Map<string, CalendarEvent>();
+    const overriddenKeys = new Set<string>();
+    for (const override of exceptions.overrides) {
+        const previousKey = override.recurrenceId ?? override.start;
+        const recurrenceId = mapKey(previousKey);
+        if (recurrenceId !== null && !overriddenKeys.has(recurrenceId)) {
+            const followsSeries = hasGeneratedTimes(previous, previousKey, override);
+            const { allDay, start, end } = followsSeries ? moveEvent(next, Date.parse(recurrenceId)) : override;
+            eventsByPreviousKey.set(previousKey, { ...override, allDay, start, end, recurrenceId });
+            overriddenKeys.add(recurrenceId);
+        } else if (override.completed || ![previous.notes, next.notes].includes(override.notes)) {
+            eventsByPreviousKey.set(previousKey, detachEvent(override));
         }
     }
-    return { statuses, overrides };
+
+    const statuses: OccurrenceStatusRow[] = [];
+    for (const row of exceptions.statuses) {
+        const occurrenceKey = mapKey(row.occurrenceKey);
+        if (occurrenceKey !== null && !overriddenKeys.has(occurrenceKey)) {
+            statuses.push({ ...row, occurrenceKey });
+        } else if (row.status === "completed") {
+            const occurrence = moveEvent(previous, Date.parse(row.occurrenceKey));
+            eventsByPreviousKey.set(row.occurrenceKey, detachEvent({ ...occurrence, completed: true }));
+        }
+    }
+    return { statuses, eventsByPreviousKey };
 }

@@ -10,7 +10,7 @@ import { keepTimeOfDay } from "./seriesEdits";
 /** The rule of a series whose later occurrences are all overrides. */
 export const SINGLE_OCCURRENCE_RULE = "FREQ=DAILY;COUNT=1";
 
-/** Returns the part of `series` before `occurrenceKey`, which must be later than its start. */
+/** Returns the part of `series` before `occurrenceKey`. Its start always remains. */
 export function truncateSeries(series: Series, occurrenceKey: string): Series {
     const lastStart = Date.parse(occurrenceKey) - (series.allDay ? DAY_MS : SECOND_MS);
     if (lastStart >= getLastStart(series)) return series;

@@ -31,7 +31,8 @@ function readZoneOffset(instant: number, timeZone: string): number {
     const parts = getWallTimeFormat(timeZone).formatToParts(instant);
     const getField = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
     const date = Date.UTC(getField("year"), getField("month") - 1, getField("day"));
-    return date + Date.UTC(1970, 0, 1, getField("hour"), getField("minute"), getField("second")) - instant;
+    // Some Intl implementations write midnight as hour 24.
+    return date + Date.UTC(1970, 0, 1, getField("hour") % 24, getField("minute"), getField("second")) - instant;
 }
 
 /** Returns the first second of the interval from `start` at which the offset is no longer `offsetBefore`. */

@@ -6,7 +6,7 @@ import { events, eventSnoozes, occurrenceStatuses } from "@/api/database/schema/
 import { frogs } from "@/api/database/schema/frogs";
 import { writeAndReconcile } from "@/api/notifications/reconcile";
 import type { Services } from "@/api/services";
-import { type CalendarEvent, type EditScope, isSeries, type OccurrenceReference } from "@/utils/events";
+import { type CalendarEvent, type EditScope, isSeries, type OccurrenceReference, type Series } from "@/utils/events";
 import type { SeriesExceptions } from "@/utils/seriesExceptions";
 import { restoreSeriesEnd, truncateSeries } from "@/utils/seriesSplit";
 
@@ -23,10 +23,14 @@ interface DependentRows extends SeriesExceptions {
     linkedFrogs: (typeof frogs.$inferSelect)[];
 }
 
-/** What `restoreDeletion` needs to undo a deletion. `event` is the single event or series as it was before. */
-export type EventDeletion = DependentRows & { event: CalendarEvent } & (
-        { scope: "all" } | { scope: "this" | "following"; occurrenceKey: string }
-    );
+/** What `restoreDeletion` needs to undo a deletion. */
+export interface EventDeletion extends DependentRows {
+    /** The single event or series as it was before. */
+    event: CalendarEvent;
+    scope: EditScope;
+    /** The occurrence that the deletion marked as cancelled. */
+    cancelledKey?: string;
+}
 
 async function detachDependentRows(
     db: Executor,
@@ -55,6 +59,25 @@ async function detachDependentRows(
     };
 }
 
+async function deleteFromSeries(
+    db: Executor,
+    series: Series,
+    occurrenceKey: string,
+    scope: "this" | "following",
+): Promise<EventDeletion> {
+    const compareKey = scope === "this" ? eq : gte;
+    const rows = await detachDependentRows(db, series.id, (keyColumn) => compareKey(keyColumn, occurrenceKey));
+    const deletion = { ...rows, event: series, scope };
+    if (scope === "following") {
+        await upsertEvents(db, [truncateSeries(series, occurrenceKey)]);
+        if (occurrenceKey > series.start) return deletion;
+    }
+    // No UNTIL removes the start of a series, so "following" cancels it if only earlier overrides remain.
+    const cancelledKey = scope === "this" ? occurrenceKey : series.start;
+    await upsertStatuses(db, [{ eventId: series.id, occurrenceKey: cancelledKey, status: "cancelled" }]);
+    return { ...deletion, cancelledKey };
+}
+
 /** Deletes the occurrences in `scope` and unlinks their frogs. Resolves to undefined if the event no longer exists. */
 export async function deleteOccurrenceRows(
     db: Executor,
@@ -63,19 +86,12 @@ export async function deleteOccurrenceRows(
     const event = await selectEvent(db, eventId);
     if (!event) return undefined;
 
-    if (isSeries(event) && occurrenceKey !== null) {
-        // A deletion that would leave no occurrence removes the series.
+    if (isSeries(event) && occurrenceKey !== null && scope !== "all") {
         const firstKeys = await selectFirstOccurrenceKeys(db, event, 2);
-        if (scope === "this" && firstKeys.some((key) => key !== occurrenceKey)) {
-            const rows = await detachDependentRows(db, eventId, (keyColumn) => eq(keyColumn, occurrenceKey));
-            await upsertStatuses(db, [{ eventId, occurrenceKey, status: "cancelled" }]);
-            return { ...rows, event, scope, occurrenceKey };
-        }
-        if (scope === "following" && firstKeys.some((key) => key < occurrenceKey)) {
-            const rows = await detachDependentRows(db, eventId, (keyColumn) => gte(keyColumn, occurrenceKey));
-            await upsertEvents(db, [truncateSeries(event, occurrenceKey)]);
-            return { ...rows, event, scope, occurrenceKey };
-        }
+        const leavesOccurrences = firstKeys.some((key) =>
+            scope === "this" ? key !== occurrenceKey : key < occurrenceKey,
+        );
+        if (leavesOccurrences) return deleteFromSeries(db, event, occurrenceKey, scope);
     }
     const rows = await detachDependentRows(db, eventId);
     await db.delete(events).where(eq(events.id, eventId));
@@ -102,7 +118,8 @@ async function restoreDeletedRows(db: Executor, deletion: EventDeletion): Promis
         const series = await selectEvent(db, event.id);
         if (!series || !isSeries(series) || !isSeries(event)) return;
         if (deletion.scope === "following") await upsertEvents(db, [restoreSeriesEnd(series, event)]);
-        else await db.delete(occurrenceStatuses).where(matchStatus(event.id, deletion.occurrenceKey));
+        if (deletion.cancelledKey)
+            await db.delete(occurrenceStatuses).where(matchStatus(event.id, deletion.cancelledKey));
     }
     await upsertEvents(db, deletion.overrides);
     await upsertStatuses(db, deletion.statuses);

@@ -2,7 +2,7 @@ import { and, eq, gte } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
 import { events, occurrenceStatuses } from "@/api/database/schema/events";
-import { type CalendarEvent, isSeries, type Series } from "@/utils/events";
+import { type CalendarEvent, eventSchema, getEventReference, isSeries, type Series } from "@/utils/events";
 import { createId } from "@/utils/ids";
 import {
     applySeriesEdit,
@@ -12,7 +12,7 @@ import {
     mapOccurrenceKey,
     type SeriesChange,
 } from "@/utils/seriesEdits";
-import { createOverride, mapExceptions, type SeriesExceptions } from "@/utils/seriesExceptions";
+import { createOverride, type KeyMapping, mapExceptions } from "@/utils/seriesExceptions";
 import { continueSeries, truncateSeries } from "@/utils/seriesSplit";
 
 import { updateOccurrenceCompletion } from "./completion";
@@ -52,20 +52,45 @@ export async function splitSeries(db: Executor, series: Series, occurrenceKey: s
     return continuation;
 }
 
-async function deleteExceptions(db: Executor, seriesId: string): Promise<SeriesExceptions> {
-    return {
-        statuses: await db.delete(occurrenceStatuses).where(eq(occurrenceStatuses.eventId, seriesId)).returning(),
-        overrides: await db.delete(events).where(eq(events.seriesId, seriesId)).returning(EVENT_COLUMNS),
+/**
+ * Makes the exceptions and links of `previous` follow their occurrences into `next`. If `next` is a single event,
+ * `singleEventKey` is the occurrence that it replaces.
+ */
+async function moveExceptions(
+    db: Executor,
+    previous: Series,
+    next: CalendarEvent,
+    mapKey: KeyMapping,
+    singleEventKey?: string,
+): Promise<void> {
+    const eventId = previous.id;
+    const exceptions = {
+        statuses: await db.delete(occurrenceStatuses).where(eq(occurrenceStatuses.eventId, eventId)).returning(),
+        overrides: await db.delete(events).where(eq(events.seriesId, eventId)).returning(EVENT_COLUMNS),
     };
+    const { statuses, eventsByPreviousKey } = mapExceptions(previous, next, exceptions, mapKey);
+    if (singleEventKey) eventsByPreviousKey.set(singleEventKey, next);
+    await upsertStatuses(db, statuses);
+    await upsertEvents(db, [...eventsByPreviousKey.values()]);
+
+    await relinkOccurrences(db, eventId, (previousKey) => {
+        if (previousKey === null) return null;
+        const event = eventsByPreviousKey.get(previousKey);
+        if (event) return getEventReference(event);
+        const occurrenceKey = mapKey(previousKey);
+        return occurrenceKey === null ? null : { eventId, occurrenceKey };
+    });
 }
 
-/** Replaces a series by the single event `edited`, which takes over the links of the occurrence `occurrenceKey`. */
-async function collapseSeries(db: Executor, occurrenceKey: string, edited: CalendarEvent): Promise<void> {
-    const reference = { eventId: edited.id, occurrenceKey: null };
-    await deleteExceptions(db, edited.id);
-    await upsertEvents(db, [edited]);
-    await relinkOccurrences(db, edited.id, (key) => (key === occurrenceKey ? reference : null));
-    await updateLinkedFrogs(db, reference, edited.completed);
+/** Replaces `series` by the single event `edited`, which stands for the occurrence `occurrenceKey`. */
+async function collapseSeries(
+    db: Executor,
+    series: Series,
+    occurrenceKey: string,
+    edited: CalendarEvent,
+): Promise<void> {
+    await moveExceptions(db, series, edited, () => null, occurrenceKey);
+    await updateLinkedFrogs(db, getEventReference(edited), edited.completed);
 }
 
 async function updateOverrideDetails(
@@ -83,20 +108,6 @@ async function updateOverrideDetails(
     await upsertEvents(db, updatedOverrides);
 }
 
-async function moveExceptions(db: Executor, change: SeriesChange): Promise<void> {
-    const eventId = change.next.id;
-    const { statuses, overrides } = mapExceptions(change, await deleteExceptions(db, eventId));
-    await upsertStatuses(db, statuses);
-    await upsertEvents(db, overrides);
-
-    const overrideKeys = new Set(overrides.map(({ recurrenceId }) => recurrenceId));
-    await relinkOccurrences(db, eventId, (key) => {
-        const occurrenceKey = key === null ? null : mapOccurrenceKey(change, key);
-        if (occurrenceKey !== null) return { eventId, occurrenceKey };
-        return overrideKeys.has(key) ? { eventId, occurrenceKey: key } : null;
-    });
-}
-
 /** Applies the edit of the occurrence `occurrenceKey`, from `loaded` to `edited`, to every occurrence of `series`. */
 export async function updateSeries(
     db: Executor,
@@ -105,19 +116,21 @@ export async function updateSeries(
     loaded: CalendarEvent,
     edited: CalendarEvent,
 ): Promise<void> {
-    if (!isSeries(edited)) return collapseSeries(db, occurrenceKey, edited);
+    if (!isSeries(edited)) return collapseSeries(db, series, occurrenceKey, edited);
 
     const change = applySeriesEdit(series, occurrenceKey, loaded, edited);
-    const { next } = change;
+    const next = eventSchema.parse(change.next);
+    const mapKey: KeyMapping = (key) => mapOccurrenceKey(change, key);
     await upsertEvents(db, [next]);
     await updateOverrideDetails(db, change, occurrenceKey, getChangedDetails(loaded, edited));
-    if (!hasSameTimes(series, next) || series.recurrenceRule !== next.recurrenceRule) await moveExceptions(db, change);
+    if (!hasSameTimes(series, next) || series.recurrenceRule !== next.recurrenceRule)
+        await moveExceptions(db, series, next, mapKey);
 
-    const reference = { eventId: series.id, occurrenceKey: mapOccurrenceKey(change, occurrenceKey) ?? occurrenceKey };
+    const reference = { eventId: series.id, occurrenceKey: mapKey(occurrenceKey) ?? occurrenceKey };
     if (!hasSameTimes(loaded, edited) && edited.recurrenceRule === series.recurrenceRule) {
         // The edited occurrence takes the entered times even where the rule cannot follow it.
         const stored = await selectOccurrenceEvent(db, reference);
-        if (!stored || !hasSameTimes(stored, edited)) await upsertOverride(db, next, reference.occurrenceKey, edited);
+        if (!stored || !hasSameTimes(stored, edited)) await upsertOverride(db, series, reference.occurrenceKey, edited);
     }
     if (edited.completed !== loaded.completed) await updateOccurrenceCompletion(db, reference, edited.completed);
 }
