@@ -1,10 +1,7 @@
 import { DAY_MS } from "@/constants/time";
 
-import { toEpochDay } from "./epochDays";
 import { EVENT_CATEGORIES, type EventCategory } from "./events";
-import { formatEventTime } from "./eventTimes";
-import type { DateRange } from "./periods";
-import { getOffsetReader } from "./timeZones";
+import { type DateRange, getDayKey, listDays } from "./periods";
 
 /** Has no entry for a day without occurrences. */
 export type CategoriesByDay = Record<string, EventCategory[]>;
@@ -18,29 +15,37 @@ export interface CategorySpans {
     endOffset: number;
 }
 
-/** Returns the categories on each day of `range` in `timeZone` by day key, in the order of EVENT_CATEGORIES. */
-export function groupCategoriesByDay(spanLists: CategorySpans[], range: DateRange, timeZone: string): CategoriesByDay {
-    const getOffset = getOffsetReader(timeZone);
-    const getLocalDay = (instant: number): number => toEpochDay(instant + getOffset(instant));
-    const firstDay = getLocalDay(range.start.getTime());
-    const lastDay = getLocalDay(range.end.getTime() - 1);
-    const categorySets = Array.from({ length: lastDay - firstDay + 1 }, () => new Set<EventCategory>());
+/** Returns the index of the day that contains `time`, which is outside `dayStarts` if `time` is outside their days. */
+function findDayIndex(dayStarts: number[], time: number): number {
+    // Daylight saving time makes the estimate wrong by at most one day.
+    const estimate = Math.floor((time - (dayStarts[0] ?? 0)) / DAY_MS);
+    if (time < (dayStarts[estimate] ?? -Infinity)) return estimate - 1;
+    return time >= (dayStarts[estimate + 1] ?? Infinity) ? estimate + 1 : estimate;
+}
+
+/** Returns the categories on each local day of `range` by day key, in the order of EVENT_CATEGORIES. */
+export function groupCategoriesByDay(spanLists: CategorySpans[], range: DateRange): CategoriesByDay {
+    const days = listDays(range).map((start) => ({
+        start,
+        key: getDayKey(start),
+        categories: new Set<EventCategory>(),
+    }));
+    const localStarts = [...days.map(({ start }) => start.getTime()), range.end.getTime()];
+    const allDayStarts = days.map(({ key }) => Date.parse(key));
 
     for (const { category, allDay, starts, endOffset } of spanLists) {
-        const getDay = allDay ? toEpochDay : getLocalDay;
+        const dayStarts = allDay ? allDayStarts : localStarts;
         // A timed end is exclusive: an event that ends at midnight is not on the next day.
         const lastOffset = allDay ? endOffset : Math.max(0, endOffset - 1);
         for (const start of starts) {
-            const endDay = Math.min(lastDay, getDay(start + lastOffset));
-            for (let day = Math.max(firstDay, getDay(start)); day <= endDay; day++)
-                categorySets[day - firstDay]?.add(category);
+            const firstIndex = Math.max(0, findDayIndex(dayStarts, start));
+            const lastIndex = Math.min(days.length - 1, findDayIndex(dayStarts, start + lastOffset));
+            for (let index = firstIndex; index <= lastIndex; index++) days[index]?.categories.add(category);
         }
     }
-    const categoriesByDay: CategoriesByDay = {};
-    categorySets.forEach((categories, index) => {
-        const dayKey = formatEventTime((firstDay + index) * DAY_MS, true);
-        if (categories.size > 0)
-            categoriesByDay[dayKey] = EVENT_CATEGORIES.filter((category) => categories.has(category));
-    });
-    return categoriesByDay;
+    return Object.fromEntries(
+        days
+            .filter(({ categories }) => categories.size > 0)
+            .map(({ key, categories }) => [key, EVENT_CATEGORIES.filter((category) => categories.has(category))]),
+    );
 }

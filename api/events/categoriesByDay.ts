@@ -22,11 +22,11 @@ async function selectSingleSpans(db: Executor, range: DateRange, filter: Occurre
 
 async function selectSeriesSpans(db: Executor, range: DateRange, filter: OccurrenceFilter): Promise<CategorySpans[]> {
     const seriesList = await selectSeriesSummaries(db, and(matchSeries(range), matchFilter(filter)));
-    const expansions = await selectSeriesExpansions(db, seriesList, (series) => getStartRange(series, range));
+    const expansions = await selectSeriesExpansions(db, seriesList, (series) => getStartRange(series, range), {
+        omitsCompletions: true,
+    });
     return expansions.map(({ series, starts, statuses = {} }) => {
-        const cancelledStarts = Object.keys(statuses)
-            .filter((key) => statuses[key] === "cancelled")
-            .map(Date.parse);
+        const cancelledStarts = Object.keys(statuses).map(Date.parse);
         return {
             category: series.category,
             allDay: series.allDay,
@@ -38,13 +38,13 @@ async function selectSeriesSpans(db: Executor, range: DateRange, filter: Occurre
 
 /** Returns the dots of a month grid. The grid can cover thousands of occurrences, so it builds none of them. */
 export function getCategoriesByDay(
-    { database, clock }: Services,
+    { database }: Services,
     range: DateRange,
     filter: OccurrenceFilter = {},
 ): Promise<CategoriesByDay> {
     return database.read(async (db) => {
         const singleSpans = await selectSingleSpans(db, range, filter);
         const seriesSpans = await selectSeriesSpans(db, range, filter);
-        return groupCategoriesByDay(singleSpans.concat(seriesSpans), range, clock.getTimeZone());
+        return groupCategoriesByDay(singleSpans.concat(seriesSpans), range);
     });
 }

@@ -9,7 +9,7 @@ import type { OccurrenceReference } from "@/utils/events";
 export const NO_LINK = { eventId: null, occurrenceKey: null };
 
 /** Returns the new reference of an occurrence, or null if it no longer exists. */
-type ReferenceMapping = (occurrenceKey: string | null) => OccurrenceReference | null;
+export type ReferenceMapping = (occurrenceKey: string | null) => OccurrenceReference | null;
 
 export function matchReference(
     table: typeof frogs | typeof eventSnoozes,

@@ -2,7 +2,7 @@ import { and, eq, gte } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
 import { events, occurrenceStatuses } from "@/api/database/schema/events";
-import { type CalendarEvent, eventSchema, getEventReference, isSeries, type Series } from "@/utils/events";
+import { type CalendarEvent, eventSchema, isSeries, type Series } from "@/utils/events";
 import { createId } from "@/utils/ids";
 import {
     applySeriesEdit,
@@ -12,13 +12,14 @@ import {
     mapOccurrenceKey,
     type SeriesChange,
 } from "@/utils/seriesEdits";
-import { createOverride, type KeyMapping, mapExceptions } from "@/utils/seriesExceptions";
+import { createOverride } from "@/utils/seriesExceptions";
 import { continueSeries, truncateSeries } from "@/utils/seriesSplit";
 
 import { updateOccurrenceCompletion } from "./completion";
+import { collapseSeries, moveExceptions } from "./exceptions";
 import { relinkOccurrences, updateLinkedFrogs } from "./links";
 import { selectOccurrenceEvent } from "./occurrences";
-import { EVENT_COLUMNS, matchOverride, matchStatus, selectEvents, upsertEvents, upsertStatuses } from "./rows";
+import { matchOverride, matchStatus, selectEvents, upsertEvents, upsertStatuses } from "./rows";
 
 /** Stores `edited` as the override of one occurrence. */
 export async function upsertOverride(
@@ -52,47 +53,6 @@ export async function splitSeries(db: Executor, series: Series, occurrenceKey: s
     return continuation;
 }
 
-/**
- * Makes the exceptions and links of `previous` follow their occurrences into `next`. If `next` is a single event,
- * `singleEventKey` is the occurrence that it replaces.
- */
-async function moveExceptions(
-    db: Executor,
-    previous: Series,
-    next: CalendarEvent,
-    mapKey: KeyMapping,
-    singleEventKey?: string,
-): Promise<void> {
-    const eventId = previous.id;
-    const exceptions = {
-        statuses: await db.delete(occurrenceStatuses).where(eq(occurrenceStatuses.eventId, eventId)).returning(),
-        overrides: await db.delete(events).where(eq(events.seriesId, eventId)).returning(EVENT_COLUMNS),
-    };
-    const { statuses, eventsByPreviousKey } = mapExceptions(previous, next, exceptions, mapKey);
-    if (singleEventKey) eventsByPreviousKey.set(singleEventKey, next);
-    await upsertStatuses(db, statuses);
-    await upsertEvents(db, [...eventsByPreviousKey.values()]);
-
-    await relinkOccurrences(db, eventId, (previousKey) => {
-        if (previousKey === null) return null;
-        const event = eventsByPreviousKey.get(previousKey);
-        if (event) return getEventReference(event);
-        const occurrenceKey = mapKey(previousKey);
-        return occurrenceKey === null ? null : { eventId, occurrenceKey };
-    });
-}
-
-/** Replaces `series` by the single event `edited`, which stands for the occurrence `occurrenceKey`. */
-async function collapseSeries(
-    db: Executor,
-    series: Series,
-    occurrenceKey: string,
-    edited: CalendarEvent,
-): Promise<void> {
-    await moveExceptions(db, series, edited, () => null, occurrenceKey);
-    await updateLinkedFrogs(db, getEventReference(edited), edited.completed);
-}
-
 async function updateOverrideDetails(
     db: Executor,
     change: SeriesChange,
@@ -120,13 +80,11 @@ export async function updateSeries(
 
     const change = applySeriesEdit(series, occurrenceKey, loaded, edited);
     const next = eventSchema.parse(change.next);
-    const mapKey: KeyMapping = (key) => mapOccurrenceKey(change, key);
     await upsertEvents(db, [next]);
     await updateOverrideDetails(db, change, occurrenceKey, getChangedDetails(loaded, edited));
-    if (!hasSameTimes(series, next) || series.recurrenceRule !== next.recurrenceRule)
-        await moveExceptions(db, series, next, mapKey);
+    if (!hasSameTimes(series, next) || series.recurrenceRule !== next.recurrenceRule) await moveExceptions(db, change);
 
-    const reference = { eventId: series.id, occurrenceKey: mapKey(occurrenceKey) ?? occurrenceKey };
+    const reference = { eventId: series.id, occurrenceKey: mapOccurrenceKey(change, occurrenceKey) ?? occurrenceKey };
     if (!hasSameTimes(loaded, edited) && edited.recurrenceRule === series.recurrenceRule) {
         // The edited occurrence takes the entered times even where the rule cannot follow it.
         const stored = await selectOccurrenceEvent(db, reference);

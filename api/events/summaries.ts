@@ -62,7 +62,11 @@ export async function selectSeriesSummaries(db: Executor, condition: SQL | undef
 }
 
 /** Returns the statuses in each `[seriesId, firstKey, lastKey]` range. An overridden occurrence counts as cancelled. */
-function selectStatuses(db: Executor, keyRanges: string[][]): Promise<Record<number, SeriesExpansion["statuses"]>> {
+function selectStatuses(
+    db: Executor,
+    keyRanges: string[][],
+    omitsCompletions: boolean,
+): Promise<Record<number, SeriesExpansion["statuses"]>> {
     const query = sql`
         with ranges (rangeIndex, rangeSeriesId, firstKey, lastKey) as materialized (
             select key, value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(keyRanges)})
@@ -71,6 +75,7 @@ function selectStatuses(db: Executor, keyRanges: string[][]): Promise<Record<num
             select json_group_object(occurrenceKey, status) from (
                 select occurrenceKey, status from ${occurrenceStatuses}
                 where eventId = rangeSeriesId and occurrenceKey between firstKey and lastKey
+                    ${sql`and status = 'cancelled'`.if(omitsCompletions)}
                 union all
                 select recurrenceId, 'cancelled' from ${events}
                 where seriesId = rangeSeriesId and recurrenceId between firstKey and lastKey
@@ -84,6 +89,7 @@ export async function selectSeriesExpansions(
     db: Executor,
     seriesList: SeriesSummary[],
     getStartRange: (series: SeriesSummary) => TimeRange,
+    { omitsCompletions = false } = {},
 ): Promise<SeriesExpansion[]> {
     const expansions = seriesList
         .map((series) => ({ series, starts: listSeriesStarts(series, getStartRange(series)) }))
@@ -95,6 +101,6 @@ export async function selectSeriesExpansions(
         formatEventTime(starts[0] ?? 0, series.allDay),
         formatEventTime(starts.at(-1) ?? 0, series.allDay),
     ]);
-    const statuses = await selectStatuses(db, keyRanges);
+    const statuses = await selectStatuses(db, keyRanges, omitsCompletions);
     return expansions.map(({ series, starts }, index) => ({ series, starts, statuses: statuses[index] }));
 }

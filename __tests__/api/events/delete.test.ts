@@ -68,7 +68,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 
         await deleteOnDay("2027-03-08", "following");
 
-        expect(await services.database.read(selectEvents)).toEqual([]);
+        expect(await services.database.read((db) => selectEvents(db))).toEqual([]);
     });
 
     test("undoing the deletion of the last remaining occurrence restores only that one", async () => {

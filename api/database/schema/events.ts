@@ -59,7 +59,7 @@ export const occurrenceStatuses = sqliteTable(
     (table) => [primaryKey({ columns: [table.eventId, table.occurrenceKey] })],
 );
 
-/** Snoozed reminders. A row is obsolete once `fireAt` has passed, so backups omit the table. */
+/** Snoozed reminders. A row is obsolete once `fireAt` has passed. */
 export const eventSnoozes = sqliteTable("event_snoozes", {
     eventId: text()
         .notNull()
