@@ -3,7 +3,6 @@ import { DAY_MS, HOUR_MS } from "@/constants/time";
 import { DAYS_PER_WEEK, toEpochDay } from "./epochDays";
 import type { SeriesTiming } from "./events";
 import { CALENDAR_END_TIME, getSeriesZone, getStartWallTime, listSearchRanges, type TimeRange } from "./eventTimes";
-import { memoize } from "./memoize";
 import { hasWeeklyCycle, parseRule } from "./recurrenceRule";
 import { createRulePattern, listPatternTimes, type RulePattern } from "./rulePattern";
 import { toInstant, toWallTime } from "./timeZones";

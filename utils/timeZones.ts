@@ -51,7 +51,7 @@ function findTransition(start: number, offsetBefore: number, timeZone: string): 
  * Returns `getZoneOffset` for one zone. Each Intl call on Hermes crosses into Java or Objective-C, so the zone is read
  * once per interval, not once per instant.
  */
-export const getOffsetReader = memoize((timeZone: string): ((instant: number) => number) => {
+const getOffsetReader = memoize((timeZone: string): ((instant: number) => number) => {
     if (timeZone === "UTC") return () => 0;
     const getBoundaryOffset = memoize((index: number) => readZoneOffset(index * INTERVAL_MS, timeZone));
     const getInterval = memoize((index: number): OffsetInterval => {

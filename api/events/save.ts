@@ -28,8 +28,10 @@ async function upsertEvent(db: Executor, event: CalendarEvent): Promise<void> {
         await upsertEvents(db, [event]);
         return updateLinkedFrogs(db, getEventReference(event), event.completed);
     }
-    // The first occurrence of a new series takes over the completion and the links of the single event.
-    const series = alignSeries({ ...event, completed: false });
+    // The UID of an occurrence that was imported without its series belongs to that series.
+    const uid = event.recurrenceId === null ? event.uid : null;
+    const series = alignSeries({ ...event, uid, recurrenceId: null, completed: false });
+    // The first occurrence takes over the completion and the links of the single event.
     const firstReference = getEventReference(series);
     await upsertEvents(db, [series]);
     if (stored) await relinkOccurrences(db, series.id, () => firstReference);

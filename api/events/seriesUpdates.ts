@@ -19,7 +19,7 @@ import { updateOccurrenceCompletion } from "./completion";
 import { collapseSeries, moveExceptions } from "./exceptions";
 import { relinkOccurrences, updateLinkedFrogs } from "./links";
 import { selectOccurrenceEvent } from "./occurrences";
-import { matchOverride, matchStatus, selectEvents, upsertEvents, upsertStatuses } from "./rows";
+import { matchOverride, matchStatus, selectEvents, upsertEvents } from "./rows";
 
 /** Stores `edited` as the override of one occurrence. */
 export async function upsertOverride(

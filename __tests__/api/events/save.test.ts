@@ -258,6 +258,15 @@ test("a series split on the day that skips its time keeps that time", async () =
     expect(await listStarts(services)).toEqual(["03-27 02:30", "03-28 03:30", "03-29 02:30"]);
 });
 
+test("an occurrence imported without its series loses that UID when it repeats", async () => {
+    services = await createTestServices();
+    await saveEvent(services, buildEvent({ uid: "imported", recurrenceId: "2027-03-11T10:00:00.000Z" }));
+
+    await editOccurrence(services, "2027-03-12", "all", { recurrenceRule: "FREQ=WEEKLY" });
+
+    expect((await getOccurrenceEvent(services, await findReference(services, "2027-03-19")))?.uid).toBeNull();
+});
+
 test("a failed write leaves the series unchanged", async () => {
     services = await createTestServices();
     await saveSeries();
