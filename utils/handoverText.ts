@@ -37,13 +37,13 @@ export function formatChecklist(checklist: HandoverChecklist, t: TFunction, form
         dates && t("handover.export.dates", { dates }),
         t("handover.progress", { ...calculateProgress(items) }),
     ];
-    const sections = [
-        { heading: t("handover.export.open"), items: items.filter(({ done }) => !done) },
-        { heading: t("handover.export.done"), items: items.filter(({ done }) => done) },
-    ]
-        .filter((section) => section.items.length > 0)
-        .map((section) => [section.heading, ...section.items.map((item) => formatItem(item, t, formatter))]);
-    return [header.filter(Boolean), ...sections].map((lines) => lines.join("\n")).join("\n\n");
+    const openItems = items.filter(({ done }) => !done).map((item) => formatItem(item, t, formatter));
+    const doneItems = items.filter(({ done }) => done).map((item) => formatItem(item, t, formatter));
+    const paragraphs = [header.filter(Boolean).join("\n")];
+    // Each open item is a paragraph, so that it stands apart where a narrow chat bubble wraps its lines.
+    if (openItems.length > 0) paragraphs.push(t("handover.export.open"), ...openItems);
+    if (doneItems.length > 0) paragraphs.push(t("handover.export.done"), doneItems.join("\n"));
+    return paragraphs.join("\n\n");
 }
 
 /** Keeps only the letters and digits of `title`. The date suffix also rules out names that Windows reserves. */

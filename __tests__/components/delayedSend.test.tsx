@@ -43,7 +43,7 @@ describe("the composer", () => {
         await pressControl("radio", "1 h");
         await pressButton("Start cool-down");
 
-        expect(screen.getByText("1:00:00")).toBeOnTheScreen();
+        expect(screen.getByText("1:00:00 left")).toBeOnTheScreen();
     });
 
     test.each([
@@ -82,7 +82,7 @@ describe("the composer", () => {
         await pressButton("Start cool-down");
 
         expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
-        expect(screen.getByText("10:00")).toBeOnTheScreen();
+        expect(screen.getByText("10:00 left")).toBeOnTheScreen();
     });
 });
 

@@ -121,7 +121,7 @@ describe("items", () => {
     test("an open item past its due date is marked overdue", async () => {
         await renderChecklist({ items: [buildChecklistItem({ dueDate: "2027-03-11" })] });
 
-        expect(screen.getByText("Overdue: Yesterday")).toBeOnTheScreen();
+        expect(screen.getByText("Due: Yesterday · Overdue")).toBeOnTheScreen();
     });
 
     test("a 201st item is refused with the limit", async () => {

@@ -37,6 +37,7 @@ describe("the exported text", () => {
             "1 of 2 done",
             "",
             "Still to do",
+            "",
             "☐ Send the budget",
             "   Owner: Analyst",
             "   Due: Mar 16, 2027",
@@ -44,20 +45,21 @@ describe("the exported text", () => {
             "   Copy Finance",
             "",
             "Done",
+            "",
             "✓ Set the auto-reply",
         ]);
     });
 
     test("it has no empty section or label", () => {
         expect(formatInEnglish(buildChecklist())).toBe(
-            "Billing migration\n0 of 3 done\n\nStill to do\n☐ Brief\n☐ Access\n☐ Budget",
+            "Billing migration\n0 of 3 done\n\nStill to do\n\n☐ Brief\n\n☐ Access\n\n☐ Budget",
         );
     });
 
     test("its labels and dates follow the language", () => {
         const text = formatChecklist(VACATION, I18N_INSTANCES.zh.t, createFormatter("zh", LOCALES["zh-CN"], "UTC"));
 
-        expect(text).toContain("待完成\n☐ Send the budget\n   负责人：Analyst\n   截止：2027年3月16日");
+        expect(text).toContain("待完成\n\n☐ Send the budget\n   负责人：Analyst\n   截止：2027年3月16日");
     });
 });
 

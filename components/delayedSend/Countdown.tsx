@@ -1,10 +1,12 @@
 import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { ProgressBar } from "@/components/charts/ProgressBar";
 import { ProgressRing } from "@/components/charts/ProgressRing";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Flex";
+import { HOUR_MS, SECOND_MS } from "@/constants/time";
 import { useAnimatedProgress } from "@/hooks/useAnimatedProgress";
 import { useRemainingSeconds } from "@/hooks/useClock";
 import { useColors } from "@/hooks/useColors";
@@ -17,6 +19,7 @@ function useCountdown({ dueAt, coolMin }: DelayedMessage): { remainingSeconds: n
 }
 
 export function CountdownBar({ message }: { message: DelayedMessage }): ReactElement {
+    const { t } = useTranslation();
     const { remainingSeconds, progress } = useCountdown(message);
     return (
         <Row gap="md">
@@ -24,7 +27,7 @@ export function CountdownBar({ message }: { message: DelayedMessage }): ReactEle
                 <ProgressBar progress={progress} />
             </Column>
             <AppText variant="figure" color="accentText">
-                {formatTimer(remainingSeconds)}
+                {t("delayedSend.timeLeft", { time: formatTimer(remainingSeconds) })}
             </AppText>
         </Row>
     );
@@ -34,10 +37,11 @@ export function CountdownRing({ message }: { message: DelayedMessage }): ReactEl
     const colors = useColors();
     const { remainingSeconds, progress } = useCountdown(message);
     const animatedProgress = useAnimatedProgress(progress);
+    const showsHours = remainingSeconds * SECOND_MS >= HOUR_MS;
     return (
-        <ProgressRing progress={animatedProgress} color={colors.accent} diameter={168} strokeWidth={11}>
+        <ProgressRing progress={animatedProgress} color={colors.accent} diameter={208} strokeWidth={11}>
             {remainingSeconds > 0 ? (
-                <AppText role="timer" variant="largeFigure" maxFontSizeMultiplier={1.2}>
+                <AppText role="timer" variant={showsHours ? "largeFigure" : "heroFigure"}>
                     {formatTimer(remainingSeconds)}
                 </AppText>
             ) : (

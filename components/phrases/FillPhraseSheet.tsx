@@ -17,6 +17,9 @@ import { blankValuesSchema, isOwnPhrase, type Phrase } from "@/utils/phrases";
 
 import { PhraseText } from "./PhraseText";
 
+/** Other blanks stand in the middle of a sentence, so the keyboard must not capitalize them. */
+const PROPER_NOUN_BLANK = /\b(name|colleague|manager|owner|company)$/;
+
 interface FillPhraseSheetProps {
     phrase: Phrase;
     onEdit: () => void;
@@ -69,8 +72,7 @@ export function FillPhraseSheet({ phrase, onEdit, onClose }: FillPhraseSheetProp
                     control={form.control}
                     name={`values.${index}`}
                     label={name.charAt(0).toUpperCase() + name.slice(1)}
-                    // Most blanks stand in the middle of a sentence.
-                    autoCapitalize={name.endsWith("name") ? "words" : "none"}
+                    autoCapitalize={PROPER_NOUN_BLANK.test(name) ? "words" : "none"}
                 />
             ))}
         </FormSheet>

@@ -2,6 +2,7 @@ import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { FormSheet } from "@/components/inputs/FormSheet";
 import { PickerRow } from "@/components/inputs/PickerRow";
@@ -42,6 +43,7 @@ export function PhraseEditorSheet({ phrase, isStored, onSaved, onClose }: Phrase
                 multiline
                 label={t("phrases.editor.text")}
                 hint={t("phrases.editor.textHint")}
+                style={styles.text}
             />
             <PickerRow
                 icon={TagIcon}
@@ -54,3 +56,7 @@ export function PhraseEditorSheet({ phrase, isStored, onSaved, onClose }: Phrase
         </FormSheet>
     );
 }
+
+const styles = StyleSheet.create({
+    text: { minHeight: 144 },
+});

@@ -7,6 +7,7 @@ export const delayedSend = defineMessages({
         continueDraft: "Continue your draft",
         to: "To {{recipient}}",
         untitled: "Message",
+        timeLeft: "{{time}} left",
         dayAndTime: "{{day}}, {{time}}",
         empty: {
             title: "No messages cooling down",
@@ -25,7 +26,7 @@ export const delayedSend = defineMessages({
             usePhrase: "Start from a phrase",
             coolMin: "Cool-down",
             createHint: "Nothing is sent for you. When the time is up, you decide.",
-            editHint: "Counted from when you queued the message.",
+            editHint: "Counted from when the cool-down began.",
             submit: "Start cool-down",
             discard: "Discard draft",
         },
@@ -72,6 +73,7 @@ export const delayedSend = defineMessages({
         continueDraft: "继续写草稿",
         to: "发给{{recipient}}",
         untitled: "消息",
+        timeLeft: "还剩 {{time}}",
         dayAndTime: "{{day}} {{time}}",
         empty: {
             title: "没有冷静期中的消息",
@@ -90,7 +92,7 @@ export const delayedSend = defineMessages({
             usePhrase: "从话术里选一条",
             coolMin: "冷静期",
             createHint: "消息不会自动发出。时间到了，由你决定。",
-            editHint: "从消息加入队列时算起。",
+            editHint: "从冷静期开始时算起。",
             submit: "开始冷静",
             discard: "丢弃草稿",
         },

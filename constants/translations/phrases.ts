@@ -16,7 +16,7 @@ export const phrases = defineMessages({
             email: "Emails",
             apology: "Apologies",
         },
-        own: { title: "Your phrases", empty: "None of your own yet. Keep the wording that works for you." },
+        own: { title: "Your phrases", empty: "None of your own yet. Save what you write often." },
         noMatches: { title: "No phrase matches", message: "Try another word, or add the phrase you had in mind." },
         fill: { compose: "Open in composer", duplicate: "Edit a copy" },
         editor: {
@@ -25,7 +25,7 @@ export const phrases = defineMessages({
             name: "Title (optional)",
             category: "Category",
             text: "Phrase",
-            textHint: "Put what changes each time in brackets, like [name] or [date].",
+            textHint: "Put blanks in brackets, like [name] or [date].",
             tooManyBlanks: "Use at most 20 different blanks",
         },
     },

@@ -16,5 +16,5 @@ test("a vacation checklist with a calendar event is exported as a text file", as
     const [download] = await Promise.all([page.waitForEvent("download"), app.pressButton("Share as a file")]);
 
     expect(download.suggestedFilename()).toBe("Ski-trip-Alps-2027-03-12.txt");
-    expect(await readFile(await download.path(), "utf8")).toContain("Still to do\n☐ Roadmap review\n   Meeting");
+    expect(await readFile(await download.path(), "utf8")).toContain("Still to do\n\n☐ Roadmap review\n   Meeting");
 });
