@@ -43,7 +43,7 @@ export function ExportSheet({ checklist, onClose }: ExportSheetProps): ReactElem
 
     return (
         <Sheet title={t("handover.export.title")} footer={footer} onClose={onClose}>
-            <Card>
+            <Card tabIndex={0}>
                 <AppText variant="caption" color="text">
                     {content}
                 </AppText>
