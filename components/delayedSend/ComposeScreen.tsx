@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { useMessageDraft } from "@/hooks/useMessageDraft";
 import { mergeIntoDraft, type MessageDraft } from "@/utils/delayedMessages";
 
@@ -27,9 +27,9 @@ function DraftLoader({ incomingBody }: { incomingBody: string }): ReactElement {
     const { t } = useTranslation();
     const draftQuery = useMessageDraft();
     return (
-        <RecordView title={t("delayedSend.composer.title")} query={draftQuery}>
+        <RecordGate title={t("delayedSend.composer.title")} query={draftQuery}>
             {(draft) => <DraftMerge storedDraft={draft} incomingBody={incomingBody} />}
-        </RecordView>
+        </RecordGate>
     );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/inputs/FormScreen";
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { navigateBack } from "@/hooks/navigation";
 import { useEditMessage, useMessage } from "@/hooks/useDelayedMessages";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
@@ -30,10 +30,10 @@ export function EditMessageScreen(): ReactElement {
     const { t } = useTranslation();
     const messageQuery = useMessage(String(useLocalSearchParams().id));
     return (
-        <RecordView title={t("delayedSend.composer.editTitle")} query={messageQuery}>
+        <RecordGate title={t("delayedSend.composer.editTitle")} query={messageQuery}>
             {(message) =>
                 message.state === "queued" ? <MessageEditor message={message} /> : <ClosedMessage message={message} />
             }
-        </RecordView>
+        </RecordGate>
     );
 }

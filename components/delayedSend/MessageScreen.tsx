@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { useMessage } from "@/hooks/useDelayedMessages";
 
 import { ClosedMessage } from "./ClosedMessage";
@@ -12,10 +12,10 @@ export function MessageScreen(): ReactElement {
     const { t } = useTranslation();
     const messageQuery = useMessage(String(useLocalSearchParams().id));
     return (
-        <RecordView title={t("delayedSend.untitled")} query={messageQuery}>
+        <RecordGate title={t("delayedSend.untitled")} query={messageQuery}>
             {(message) =>
                 message.state === "queued" ? <QueuedMessage message={message} /> : <ClosedMessage message={message} />
             }
-        </RecordView>
+        </RecordGate>
     );
 }

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { IndexedItem } from "@/api/handover/checklists";
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/Divider";
 import { Column, Row } from "@/components/ui/Flex";
@@ -71,8 +71,8 @@ export function ChecklistScreen(): ReactElement {
     const { t } = useTranslation();
     const checklistQuery = useChecklist(String(useLocalSearchParams().id));
     return (
-        <RecordView title={t("handover.title")} query={checklistQuery}>
+        <RecordGate title={t("handover.title")} query={checklistQuery}>
             {(checklist) => <ChecklistDetail checklist={checklist} />}
-        </RecordView>
+        </RecordGate>
     );
 }

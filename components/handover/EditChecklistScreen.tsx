@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { navigateBack } from "@/hooks/navigation";
 import { useChecklist } from "@/hooks/useHandoverChecklists";
 
@@ -13,8 +13,8 @@ export function EditChecklistScreen(): ReactElement {
     const checklistQuery = useChecklist(String(useLocalSearchParams().id));
     const title = t("handover.form.editTitle");
     return (
-        <RecordView title={title} query={checklistQuery}>
+        <RecordGate title={title} query={checklistQuery}>
             {(checklist) => <ChecklistForm title={title} initialChecklist={checklist} onSaved={navigateBack} />}
-        </RecordView>
+        </RecordGate>
     );
 }

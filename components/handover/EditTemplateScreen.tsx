@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { useTemplate } from "@/hooks/useHandoverTemplates";
 import { isOwnTemplate } from "@/utils/handoverTemplates";
 
@@ -14,10 +14,10 @@ export function EditTemplateScreen(): ReactElement {
     const templateQuery = useTemplate(String(useLocalSearchParams().id));
     const title = t("handover.templates.editTitle");
     return (
-        <RecordView title={title} query={templateQuery}>
+        <RecordGate title={title} query={templateQuery}>
             {(template) =>
                 isOwnTemplate(template) ? <TemplateForm title={title} initialTemplate={template} /> : <NotFoundScreen />
             }
-        </RecordView>
+        </RecordGate>
     );
 }

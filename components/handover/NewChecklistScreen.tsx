@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { useServices } from "@/contexts/services";
 import { useTemplate } from "@/hooks/useHandoverTemplates";
 import { createChecklist } from "@/utils/handoverTemplates";
@@ -15,7 +15,7 @@ export function NewChecklistScreen(): ReactElement {
     const templateQuery = useTemplate(String(useLocalSearchParams().templateId));
     const title = t("handover.form.createTitle");
     return (
-        <RecordView title={title} query={templateQuery}>
+        <RecordGate title={title} query={templateQuery}>
             {(template) => (
                 <ChecklistForm
                     title={title}
@@ -24,6 +24,6 @@ export function NewChecklistScreen(): ReactElement {
                     onSaved={(id) => router.replace({ pathname: "/handover/[id]", params: { id } })}
                 />
             )}
-        </RecordView>
+        </RecordGate>
     );
 }

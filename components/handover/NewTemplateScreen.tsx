@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecordView } from "@/components/shell/RecordView";
+import { RecordGate } from "@/components/shell/RecordGate";
 import { useServices } from "@/contexts/services";
 import { useTemplate } from "@/hooks/useHandoverTemplates";
 import { createTemplate } from "@/utils/handoverTemplates";
@@ -15,10 +15,10 @@ export function NewTemplateScreen(): ReactElement {
     const sourceQuery = useTemplate(String(useLocalSearchParams().templateId));
     const title = t("handover.templates.createTitle");
     return (
-        <RecordView title={title} query={sourceQuery}>
+        <RecordGate title={title} query={sourceQuery}>
             {(source) => (
                 <TemplateForm title={title} initialTemplate={createTemplate(source, clock.getCurrentTime())} />
             )}
-        </RecordView>
+        </RecordGate>
     );
 }

@@ -1,7 +1,7 @@
 import { defineScenes } from "@/e2e/support/scenes";
 
 defineScenes("phrases", async (app, captureScene) => {
-    const { t, page } = app;
+    const { t } = app;
     const searchBox = app.getControl("searchbox", t("common.search"));
     await app.openRoute("/phrases");
     await captureScene("phrases-empty");
@@ -17,7 +17,7 @@ defineScenes("phrases", async (app, captureScene) => {
     await captureScene("phrases-category");
 
     await app.pressRow("(No room for more work|手头已经排满)");
-    await page.getByRole("dialog").getByRole("textbox").nth(1).fill("the Q2 budget");
+    await app.getControl("textbox", /Current work|当前工作/).fill("Q2 planning");
     await captureScene("phrases-fill");
 
     await app.pressButton(t("phrases.fill.duplicate"));
