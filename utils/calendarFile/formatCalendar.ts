@@ -1,4 +1,6 @@
-import type { CalendarEvent, ExpandableEvent } from "@/utils/events";
+import { type CalendarEvent, type ExpandableEvent, isSeries } from "@/utils/events";
+import { moveEvent } from "@/utils/eventTimes";
+import { createOverride } from "@/utils/seriesExceptions";
 import { groupItems } from "@/utils/groups";
 import { hasOccurrenceKey } from "@/utils/recurrence";
 import { formatRuleTime } from "@/utils/recurrenceRule";
@@ -22,17 +24,29 @@ function getRuleZone({ recurrenceRule, allDay, timeZone }: CalendarEvent): strin
     return recurrenceRule === null || allDay ? "UTC" : timeZone;
 }
 
-function formatLocalTimeLine(name: string, eventTime: string, timeZone: string): string {
+/** Returns the instant that the local time of `eventTime` names. It differs in the second pass of a repeated hour. */
+function getFirstPass(eventTime: string, timeZone: string): number {
+    return toInstant(toWallTime(Date.parse(eventTime), timeZone), timeZone);
+}
+
+function formatTimeLine(name: string, eventTime: string, timeZone: string): string {
     if (!eventTime.includes("T")) return `${name};VALUE=DATE:${formatRuleTime(eventTime)}`;
-    if (timeZone === "UTC") return `${name}:${formatRuleTime(eventTime)}`;
+    const needsUtc = timeZone === "UTC" || getFirstPass(eventTime, timeZone) !== Date.parse(eventTime);
+    if (needsUtc) return `${name}:${formatRuleTime(eventTime)}`;
     return formatLine(`${name};TZID=${timeZone}`, formatWallTime(toWallTime(Date.parse(eventTime), timeZone)));
 }
 
-/** A local time cannot name the second pass through a repeated hour, so such an instant is written in UTC. */
-function formatTimeLine(name: string, eventTime: string, timeZone: string): string {
-    const instant = Date.parse(eventTime);
-    const isRepeated = toInstant(toWallTime(instant, timeZone), timeZone) !== instant;
-    return formatLocalTimeLine(name, eventTime, isRepeated ? "UTC" : timeZone);
+/** DTSTART must be a local time. If that cannot name the start of a series, an override replaces its first occurrence. */
+function anchorSeries(main: ExpandableEvent, overrides: CalendarEvent[]): [ExpandableEvent, CalendarEvent[]] {
+    if (!isSeries(main)) return [main, overrides];
+    const anchored = moveEvent(main, getFirstPass(main.start, getRuleZone(main)));
+    if (anchored.start === main.start) return [main, overrides];
+
+    const series: ExpandableEvent = { ...anchored, statuses: { ...main.statuses, [anchored.start]: "cancelled" } };
+    const status = main.statuses?.[main.start];
+    if (status === "cancelled" || overrides.some(({ recurrenceId }) => recurrenceId === main.start))
+        return [series, overrides];
+    return [series, [...overrides, createOverride(main, main.start, { ...main, completed: status === "completed" })]];
 }
 
 function formatRecurrence(series: ExpandableEvent, overrides: CalendarEvent[]): string[] {
@@ -59,7 +73,7 @@ function formatEvent(event: CalendarEvent, main: CalendarEvent, extraLines: stri
     return formatComponent("VEVENT", [
         formatTextLine("UID", getFileUid(main)),
         ...(recurrenceId === null ? [] : [formatTimeLine("RECURRENCE-ID", recurrenceId, getRuleZone(main))]),
-        formatLocalTimeLine("DTSTART", event.start, timeZone),
+        formatTimeLine("DTSTART", event.start, timeZone),
         // RFC 5545 requires DTEND to be later than DTSTART.
         ...(getExclusiveEnd(event) === event.start ? [] : [formatTimeLine("DTEND", getExclusiveEnd(event), timeZone)]),
         ...formatEventDetails(event),
@@ -85,8 +99,8 @@ export function* createFormatTask(events: ExpandableEvent[], now: Date): Task<st
         lines.push(yield* formatZone(timeZone, Math.max(MIN_ZONE_YEAR, firstYear), currentYear + ZONE_YEARS_AHEAD));
     }
 
-    for (const [index, main] of mainEvents.entries()) {
-        const overrides = eventsBySeriesId.get(main.id) ?? [];
+    for (const [index, mainEvent] of mainEvents.entries()) {
+        const [main, overrides] = anchorSeries(mainEvent, eventsBySeriesId.get(mainEvent.id) ?? []);
         for (const event of [main, ...overrides]) {
             lines.push(formatEvent(event, main, [timestampLine, ...formatRecurrence(event, overrides)]));
             yield (index + 1) / mainEvents.length;

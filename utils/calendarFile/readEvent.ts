@@ -2,6 +2,7 @@ import { eventSchema, type ExpandableEvent, type OccurrenceStatus } from "@/util
 import { moveEvent } from "@/utils/eventTimes";
 import { createId } from "@/utils/ids";
 import { findRuleProblem, joinRule, splitRule } from "@/utils/recurrenceRule";
+import { toInstant } from "@/utils/timeZones";
 
 import { readReminderMin } from "./alarms";
 import { type Component, getProperty, listProperties } from "./components";
@@ -72,6 +73,13 @@ function readStatuses(component: Component, start: ZonedTime, zones: ZoneContext
     ]);
 }
 
+/** A timed series keeps the wall-clock time of DTSTART in an IANA zone. */
+function applySeriesZone(event: FileEvent, { wallTime, zone }: ZonedTime): FileEvent {
+    if (event.allDay) return event;
+    const timeZone = zone.getSeriesZone(new Date(wallTime).getUTCFullYear());
+    return { ...moveEvent(event, toInstant(wallTime, timeZone)), timeZone };
+}
+
 /** An RDATE is a start, or a period "start/end" or "start/duration". */
 function readAddedOccurrence(
     rdate: Property,
@@ -111,8 +119,8 @@ export function readMainEvent(
     }
 
     const statuses = readStatuses(component, start, context);
-    const timeZone = event.allDay ? event.timeZone : start.zone.getSeriesZone(Date.parse(event.start));
-    const series = validateEvent({ ...event, recurrenceRule: rule ?? SINGLE_OCCURRENCE_RULE, timeZone, statuses });
+    const recurrenceRule = rule ?? SINGLE_OCCURRENCE_RULE;
+    const series = validateEvent({ ...applySeriesZone(event, start), recurrenceRule, statuses });
     const addedOccurrences = rdates
         .map((rdate) => validateEvent(readAddedOccurrence(rdate, series, start, context)))
         .filter((occurrence) => statuses[occurrence.start] !== "cancelled");

@@ -50,19 +50,19 @@ function listProbeInstants(definition: ZoneDefinition, year: number): number[] {
 }
 
 /**
- * Returns an IANA zone that has the offsets of `definition` for a series that starts at `startInstant`. It prefers one
+ * Returns an IANA zone that has the offsets of `definition` for a series that starts in `firstYear`. It prefers one
  * that agrees both in the first year and under today's rules; Outlook defines only the latter.
  */
 export function findEquivalentZone(
     definition: ZoneDefinition,
-    startInstant: number,
+    firstYear: number,
     preferredZone: string,
 ): string | undefined {
-    const firstYearProbes = listProbeInstants(definition, new Date(startInstant).getUTCFullYear());
+    const firstYearProbes = listProbeInstants(definition, firstYear);
     const futureProbes = listProbeInstants(definition, FUTURE_YEAR);
 
     function findAgreeingZone(probes: number[]): string | undefined {
-        const samples = [...probes, startInstant].map((instant) => ({
+        const samples = probes.map((instant) => ({
             instant,
             offset: getDefinedOffset(definition, instant),
         }));
@@ -73,9 +73,10 @@ export function findEquivalentZone(
         );
     }
 
+    const hasCurrentRules = futureProbes.length > QUARTER_START_MONTHS.length;
     return (
         findAgreeingZone([...futureProbes, ...firstYearProbes]) ??
-        findAgreeingZone(firstYearProbes) ??
-        findAgreeingZone(futureProbes)
+        (hasCurrentRules ? findAgreeingZone(futureProbes) : undefined) ??
+        findAgreeingZone(firstYearProbes)
     );
 }

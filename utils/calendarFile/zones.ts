@@ -9,8 +9,8 @@ import { findEquivalentZone, findNamedZone, findOffsetZone } from "./zoneNames";
 /** The zone in which a file's wall times are read. */
 export interface FileZone {
     toInstant(wallTime: number): number;
-    /** Returns the IANA zone to store with a series that starts at `startInstant`. */
-    getSeriesZone(startInstant: number): string;
+    /** Returns the IANA zone to store with a series that starts in `firstYear`. */
+    getSeriesZone(firstYear: number): string;
 }
 
 export interface ZoneContext {
@@ -29,9 +29,10 @@ function rejectZone(tzid: string): never {
 
 function createDefinedZone(tzid: string, component: Component, deviceZone: string): FileZone {
     const definition = readZoneDefinition(component);
+    const findSeriesZone = memoize((firstYear: number) => findEquivalentZone(definition, firstYear, deviceZone));
     return {
         toInstant: (wallTime) => toDefinedInstant(definition, wallTime),
-        getSeriesZone: (startInstant) => findEquivalentZone(definition, startInstant, deviceZone) ?? rejectZone(tzid),
+        getSeriesZone: (firstYear) => findSeriesZone(firstYear) ?? rejectZone(tzid),
     };
 }
 

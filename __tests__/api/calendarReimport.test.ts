@@ -1,0 +1,176 @@
+import { frogs } from "@/api/database/schema/frogs";
+import { setOccurrenceCompleted } from "@/api/events/completion";
+import { getOccurrenceEvent, listOccurrences } from "@/api/events/occurrences";
+import { saveOccurrence } from "@/api/events/save";
+import { buildCalendar, buildVevent } from "@/test/builders/calendarFiles";
+import { buildFrog } from "@/test/builders/frogs";
+import { importCalendarText, YEAR_2027 } from "@/test/calendarFiles";
+import { createTestServices } from "@/test/services";
+
+const WEEKLY_RULE = "RRULE:FREQ=WEEKLY;COUNT=3";
+const SERIES = buildVevent(WEEKLY_RULE);
+const LATER_SERIES = buildVevent(WEEKLY_RULE, "DTSTART:20270301T110000Z");
+const MOVED_OCCURRENCE = buildVevent("RECURRENCE-ID:20270308T090000Z", "DTSTART:20270309T090000Z");
+
+let services;
+
+beforeEach(async () => {
+    services = await createTestServices();
+});
+
+function importComponents(...components) {
+    return importCalendarText(services, buildCalendar(...components));
+}
+
+async function listField(name) {
+    return (await listOccurrences(services, YEAR_2027)).map((occurrence) => occurrence[name]);
+}
+
+async function listDays() {
+    return (await listField("start")).map((start) => start.slice(5, 10));
+}
+
+async function getReference(index) {
+    const { eventId, occurrenceKey } = (await listOccurrences(services, YEAR_2027))[index];
+    return { eventId, occurrenceKey };
+}
+
+async function completeOccurrence(index) {
+    await setOccurrenceCompleted(services, { ...(await getReference(index)), completed: true });
+}
+
+async function editOccurrence(index, changes, scope = "this") {
+    const reference = await getReference(index);
+    const event = { ...(await getOccurrenceEvent(services, reference)), ...changes };
+    await saveOccurrence(services, { event, occurrenceKey: reference.occurrenceKey, scope });
+}
+
+describe("the schedule", () => {
+    test("a series with a moved occurrence, imported twice, gives each occurrence once", async () => {
+        await importComponents(SERIES, MOVED_OCCURRENCE);
+        await importComponents(SERIES, MOVED_OCCURRENCE);
+
+        expect(await listDays()).toEqual(["03-01", "03-09", "03-15"]);
+    });
+
+    test("events without a UID do not duplicate", async () => {
+        const components = [buildVevent("UID:", "SUMMARY:First"), buildVevent("UID:", "SUMMARY:Second")];
+        await importComponents(...components);
+
+        await importComponents(...components);
+
+        expect((await listField("title")).sort()).toEqual(["First", "Second"]);
+    });
+
+    test.each([
+        ["moves an event", [buildVevent()], [buildVevent("DTSTART:20270305T090000Z")], ["03-05"]],
+        ["keeps an event that it omits", [buildVevent()], [], ["03-01"]],
+        ["removes a cancelled event", [buildVevent()], [buildVevent("STATUS:CANCELLED")], []],
+        ["removes a cancelled series", [SERIES, MOVED_OCCURRENCE], [buildVevent("STATUS:CANCELLED")], []],
+        ["moves an occurrence back", [SERIES, MOVED_OCCURRENCE], [SERIES], ["03-01", "03-08", "03-15"]],
+        ["applies a lone override", [SERIES], [MOVED_OCCURRENCE], ["03-01", "03-09", "03-15"]],
+        [
+            "applies a lone cancellation",
+            [SERIES],
+            [buildVevent("RECURRENCE-ID:20270308T090000Z", "STATUS:CANCELLED")],
+            ["03-01", "03-15"],
+        ],
+        ["adopts a lone override", [MOVED_OCCURRENCE], [SERIES, MOVED_OCCURRENCE], ["03-01", "03-09", "03-15"]],
+        [
+            "excludes a moved occurrence",
+            [SERIES, MOVED_OCCURRENCE],
+            [buildVevent(WEEKLY_RULE, "EXDATE:20270308T090000Z")],
+            ["03-01", "03-15"],
+        ],
+        [
+            "restores an excluded occurrence",
+            [buildVevent(WEEKLY_RULE, "EXDATE:20270308T090000Z")],
+            [SERIES],
+            ["03-01", "03-08", "03-15"],
+        ],
+        [
+            "drops an RDATE",
+            [buildVevent("RDATE:20270303,20270304")],
+            [buildVevent("RDATE:20270304")],
+            ["03-01", "03-04"],
+        ],
+        ["makes a series single", [SERIES, MOVED_OCCURRENCE], [buildVevent()], ["03-01"]],
+    ])("a second file %s", async (_effect, firstFile, secondFile, days) => {
+        await importComponents(...firstFile);
+
+        await importComponents(...secondFile);
+
+        expect(await listDays()).toEqual(days);
+    });
+});
+
+describe("what the user set", () => {
+    test("an updated event keeps its completion, category, priority and reminder", async () => {
+        const changes = { completed: true, category: "project", priority: "high", reminderMin: 5 };
+        await importComponents(buildVevent());
+        await editOccurrence(0, changes);
+
+        await importComponents(buildVevent("SUMMARY:Renamed", "PRIORITY:9"));
+
+        expect(await getOccurrenceEvent(services, await getReference(0))).toMatchObject({
+            title: "Renamed",
+            ...changes,
+        });
+    });
+
+    test("notes added to the description stay", async () => {
+        await importComponents(buildVevent("DESCRIPTION:Agenda"));
+        await editOccurrence(0, { notes: "Agenda\nAsk about hiring" });
+
+        await importComponents(buildVevent("DESCRIPTION:Agenda"));
+
+        expect((await getOccurrenceEvent(services, await getReference(0))).notes).toBe("Agenda\nAsk about hiring");
+    });
+
+    test.each([
+        ["is unchanged", [SERIES]],
+        ["moves to another time", [LATER_SERIES]],
+        ["moves that occurrence", [SERIES, MOVED_OCCURRENCE]],
+    ])("a completed occurrence stays completed if its series %s", async (_change, components) => {
+        await importComponents(SERIES);
+        await completeOccurrence(1);
+
+        await importComponents(...components);
+
+        expect(await listField("completed")).toEqual([false, true, false]);
+    });
+
+    test("a completed event that becomes a series completes its first occurrence", async () => {
+        await importComponents(buildVevent());
+        await completeOccurrence(0);
+
+        await importComponents(SERIES);
+
+        expect(await listField("completed")).toEqual([true, false, false]);
+    });
+
+    test.each([
+        ["this", ["medium", "high", "medium"]],
+        ["following", ["medium", "high", "high"]],
+        ["all", ["high", "high", "high"]],
+    ])("a priority set with the scope %s stays", async (scope, priorities) => {
+        await importComponents(SERIES);
+        await editOccurrence(1, { priority: "high" }, scope);
+
+        await importComponents(SERIES, MOVED_OCCURRENCE);
+
+        expect(await listField("priority")).toEqual(priorities);
+    });
+
+    test("a linked frog follows its occurrence to a new time", async () => {
+        await importComponents(SERIES);
+        const frog = buildFrog(await getReference(1));
+        await services.database.write((db) => db.insert(frogs).values(frog));
+
+        await importComponents(LATER_SERIES);
+
+        expect(await services.database.read((db) => db.select().from(frogs))).toMatchObject([
+            { eventId: frog.eventId, occurrenceKey: "2027-03-08T11:00:00.000Z" },
+        ]);
+    });
+});
