@@ -7,7 +7,7 @@ import { groupItems } from "@/utils/groups";
 import { getDayKey } from "@/utils/periods";
 import { processInBatches, runTask } from "@/utils/tasks";
 
-import { deleteCancelledEvents, upsertEventGroups } from "./calendarFile/importedEvents";
+import { deleteCancelledEvent, upsertEventGroups } from "./calendarFile/importedEvents";
 import { selectAllEvents, selectStoredUids } from "./calendarFile/storedEvents";
 import { writeAndReconcile } from "./notifications/reconcile";
 import type { PickedFile, Services, SharedFile } from "./services";
@@ -67,7 +67,7 @@ export function importCalendar(
     return writeAndReconcile(services, async (db) => {
         let removed = 0;
         await processInBatches(cancellations, async (batch) => {
-            removed += await deleteCancelledEvents(db, batch);
+            for (const cancellation of batch) if (await deleteCancelledEvent(db, cancellation)) removed++;
         });
         await processInBatches(groups, (batch) => upsertEventGroups(db, batch.map(applyCategory)), onProgress);
         return { added: preview.eventCount - preview.storedCount, updated: preview.storedCount, removed };

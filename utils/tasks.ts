@@ -2,7 +2,7 @@
 export type Task<Result> = Generator<number, Result, void>;
 
 /** About one frame of work if a step reads or writes one event. */
-const STEPS_PER_TURN = 100;
+const STEPS_PER_TURN = 50;
 
 /** Lets pending touches and renders run. */
 export function yieldToEventLoop(): Promise<void> {

@@ -56,7 +56,7 @@ describe("import", () => {
     test("progress is reported after each batch", async () => {
         const onProgress = jest.fn();
 
-        await importCalendarText(services, buildLargeCalendar(250), "meeting", onProgress);
+        await importCalendarText(services, buildLargeCalendar(125), "meeting", onProgress);
 
         expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]]);
     });

@@ -104,6 +104,19 @@ describe("the schedule", () => {
     });
 });
 
+test.each([
+    ["an override", MOVED_OCCURRENCE, ["03-01", "03-09", "03-15"]],
+    ["a cancelled occurrence", buildVevent("RECURRENCE-ID:20270315T090000Z", "STATUS:CANCELLED"), ["03-01", "03-08"]],
+    ["a cancelled series", buildVevent("STATUS:CANCELLED"), []],
+])("%s reaches the later part of a series that the user split", async (_change, component, days) => {
+    await importComponents(SERIES);
+    await editOccurrence(1, { priority: "high" }, "following");
+
+    await importComponents(component);
+
+    expect(await listDays()).toEqual(days);
+});
+
 describe("what the user set", () => {
     test("an updated event keeps its completion, category, priority and reminder", async () => {
         const changes = { completed: true, category: "project", priority: "high", reminderMin: 5 };

@@ -2,6 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { selectEvents } from "@/api/events/rows";
 import { buildCalendar, buildLargeCalendar, buildVevent, readCalendarFixture } from "@/test/builders/calendarFiles";
+import { saveEvent } from "@/api/events/save";
+import { buildEvent } from "@/test/builders/events";
+import { createTestServices } from "@/test/services";
 import { closeApp, flushUpdates, renderApp } from "@/test/renderApp";
 import { pressButton, pressControl, selectPickerOption } from "@/test/userActions";
 
@@ -21,8 +24,8 @@ async function chooseFile(text, sizeBytes?) {
 
 /** Returns while the import waits for the timer after its first batch. */
 async function startLargeImport() {
-    const services = await chooseFile(buildLargeCalendar(400));
-    await act(async () => fireEvent.press(screen.getByRole("button", { name: "Import 400 events" })));
+    const services = await chooseFile(buildLargeCalendar(200));
+    await act(async () => fireEvent.press(screen.getByRole("button", { name: "Import 200 events" })));
     return services;
 }
 
@@ -113,7 +116,7 @@ test.each([
         undefined,
         /^“Review” in work.ics repeats/,
     ],
-    ["has no events", buildCalendar(), undefined, /^There are no events to import/],
+    ["has no events", buildCalendar(), undefined, /^No events to import/],
 ])("a file that %s gets a message", async (_problem, text, sizeBytes, message) => {
     await chooseFile(text, sizeBytes);
 
@@ -127,4 +130,30 @@ test("a file that cannot be read gets a message", async () => {
     await pressButton("Choose a file");
 
     expect(screen.getByText(/^Couldn’t read that file/)).toBeOnTheScreen();
+});
+
+describe("export", () => {
+    async function exportCalendar(services) {
+        await renderApp("/calendar", services);
+        await pressButton("More");
+        await pressButton("Export the calendar");
+        await flushUpdates(100);
+    }
+
+    test("the calendar's menu shares an .ics file", async () => {
+        const services = await createTestServices();
+        await saveEvent(services, buildEvent());
+
+        await exportCalendar(services);
+
+        expect(services.sharing.sharedFiles).toMatchObject([
+            { content: expect.stringContaining("SUMMARY:Roadmap review") },
+        ]);
+    });
+
+    test("an empty calendar gets a message", async () => {
+        await exportCalendar(await createTestServices());
+
+        expect(screen.getByText("There are no events to export yet")).toBeOnTheScreen();
+    });
 });

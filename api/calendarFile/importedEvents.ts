@@ -29,8 +29,9 @@ async function clearStoredSeries(db: Executor, stored: ExpandableEvent[], merged
 async function applyStoredSplits(db: Executor, groups: ExpandableEvent[][]): Promise<ExpandableEvent[]> {
     const splitGroups: ExpandableEvent[][] = [];
     for (const group of groups) {
-        const series = group.find(isSeries);
-        splitGroups.push(series ? splitImportedSeries(group, await selectSplitKeys(db, getFileUid(series))) : group);
+        const recurringEvent = group.find((event) => event.recurrenceId !== null || isSeries(event));
+        const splitKeys = recurringEvent ? await selectSplitKeys(db, getFileUid(recurringEvent)) : [];
+        splitGroups.push(splitImportedSeries(group, splitKeys));
     }
     return splitGroups.flat();
 }
@@ -51,20 +52,17 @@ export async function upsertEventGroups(db: Executor, groups: ExpandableEvent[][
     await upsertStatuses(db, mergedEvents.flatMap(listStatusRows));
 }
 
-/** Deletes the stored events and occurrences that a file cancels, and returns their number. */
-export async function deleteCancelledEvents(db: Executor, cancellations: EventIdentity[]): Promise<number> {
-    const storedByUid = await selectEventsByUid(
-        db,
-        cancellations.map(({ uid }) => uid),
-    );
-    let deletedCount = 0;
-    for (const { uid, recurrenceId } of cancellations) {
-        for (const event of storedByUid.get(uid) ?? []) {
-            const isTarget = recurrenceId === null || isSeries(event) || event.recurrenceId === recurrenceId;
+/** Deletes the event, series or occurrence that a file cancels. Resolves to false if it was never imported. */
+export async function deleteCancelledEvent(db: Executor, cancellation: EventIdentity): Promise<boolean> {
+    const parts = splitCancellation(cancellation, await selectSplitKeys(db, cancellation.uid));
+    let hasDeleted = false;
+    for (const { uid, recurrenceId } of parts) {
+        for (const event of (await selectEventsByUid(db, [uid])).get(uid) ?? []) {
+            const isTarget = recurrenceId === null || event.recurrenceId === recurrenceId || isSeries(event);
             if (!isTarget || event.seriesId !== null) continue;
             await deleteOccurrenceRows(db, { eventId: event.id, occurrenceKey: recurrenceId, scope: "this" });
-            deletedCount++;
+            hasDeleted = true;
         }
     }
-    return deletedCount;
+    return hasDeleted;
 }

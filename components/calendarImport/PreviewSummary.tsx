@@ -1,5 +1,6 @@
 import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
 import { CalendarPlusIcon } from "phosphor-react-native/src/icons/CalendarPlus";
+import { CalendarXIcon } from "phosphor-react-native/src/icons/CalendarX";
 import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
 import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import type { ReactElement } from "react";
@@ -7,15 +8,14 @@ import { useTranslation } from "react-i18next";
 
 import type { CalendarPreview } from "@/api/calendarFile";
 import { PickerRow } from "@/components/inputs/PickerRow";
-import { Banner } from "@/components/ui/Banner";
+import { CategoryBar } from "@/components/calendar/CategoryBar";
 import { DividedGroup } from "@/components/ui/Divider";
-import { Dot } from "@/components/ui/Dot";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
 import { HeroFigure } from "@/components/ui/HeroFigure";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { EVENT_CATEGORIES, type EventCategory } from "@/utils/events";
 
@@ -28,7 +28,6 @@ export interface PreviewSummaryProps {
 export function PreviewSummary({ preview, category, onCategoryChange }: PreviewSummaryProps): ReactElement {
     const { t } = useTranslation();
     const { formatNumber } = useFormatter();
-    const colors = useColors();
     const { fileName, events, eventCount, seriesCount, storedCount, skipped } = preview;
     const caption = t("calendarFile.preview.caption", { count: eventCount, fileName });
     const needsCategory = storedCount < eventCount && events.some(({ hasCategory }) => !hasCategory);
@@ -36,9 +35,13 @@ export function PreviewSummary({ preview, category, onCategoryChange }: PreviewS
 
     return (
         <Column gap="xl">
-            <HeroFigure value={formatNumber(eventCount)} caption={caption} />
+            {eventCount > 0 && <HeroFigure value={formatNumber(eventCount)} caption={caption} />}
             {eventCount === 0 ? (
-                <Banner message={t("calendarFile.preview.empty")} />
+                <EmptyState
+                    icon={CalendarXIcon}
+                    title={t("calendarFile.preview.empty")}
+                    message={t("calendarFile.preview.emptyHint", { fileName })}
+                />
             ) : (
                 <DividedGroup>
                     <ListRow
@@ -65,7 +68,7 @@ export function PreviewSummary({ preview, category, onCategoryChange }: PreviewS
                         <PickerRow
                             icon={TagIcon}
                             label={t("calendarFile.preview.category")}
-                            accessory={<Dot color={colors.category[category]} />}
+                            accessory={<CategoryBar category={category} height={16} />}
                             values={EVENT_CATEGORIES}
                             selectedValue={category}
                             getLabel={(value) => t(`events.categories.${value}`)}

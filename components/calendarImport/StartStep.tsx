@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { MAX_CALENDAR_FILE_MEGABYTES } from "@/constants/limits";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { Refusal } from "@/hooks/useCalendarImport";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { SourceGuide } from "./SourceGuide";
 
@@ -27,6 +28,7 @@ interface StartStepProps {
 
 export function StartStep({ refusal, onChooseFile }: StartStepProps): ReactElement {
     const { t } = useTranslation();
+    const isCompact = useIsCompact();
     const buttonLabel = t(refusal ? "calendarFile.chooseAnother" : "calendarFile.chooseFile");
     return (
         <Screen
@@ -34,6 +36,7 @@ export function StartStep({ refusal, onChooseFile }: StartStepProps): ReactEleme
             footer={<Button label={buttonLabel} icon={FileArrowDownIcon} onPress={onChooseFile} />}>
             {refusal && <RefusalBanner {...refusal} />}
             <EmptyState
+                isCompact={isCompact}
                 icon={CalendarPlusIcon}
                 title={t("calendarFile.intro.title")}
                 message={t("calendarFile.intro.message", { limit: MAX_CALENDAR_FILE_MEGABYTES })}

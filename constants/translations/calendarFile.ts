@@ -14,9 +14,9 @@ export const calendarFile = defineMessages({
             title: "Where to get the file",
             outlook: {
                 name: "Outlook",
-                open: "In Outlook on the web, open Settings › Calendar › Shared calendars.",
-                export: "Publish your calendar and open its ICS link to download the file.",
-                finish: "Unpublish it again. In classic Outlook, use File › Save Calendar instead.",
+                open: "In classic Outlook, choose File › Save Calendar with Full details.",
+                export: "Or on the web, download the ICS link in Settings › Calendar › Shared calendars.",
+                finish: "Send the file to this phone. If you published a link for it, unpublish it.",
             },
             google: {
                 name: "Google",
@@ -44,7 +44,8 @@ export const calendarFile = defineMessages({
             confirm_one: "Import {{total}} event",
             confirm_other: "Import {{total}} events",
             update: "Update calendar",
-            empty: "There are no events to import in this file.",
+            empty: "No events to import",
+            emptyHint: "Check that {{fileName}} is an export of the right calendar and dates.",
         },
         skipped: {
             title: "Will be skipped",
@@ -95,9 +96,9 @@ export const calendarFile = defineMessages({
             title: "如何获取文件",
             outlook: {
                 name: "Outlook",
-                open: "在 Outlook 网页版中打开“设置 › 日历 › 共享日历”。",
-                export: "发布日历，然后打开 ICS 链接下载文件。",
-                finish: "下载后取消发布。经典版 Outlook 可直接用“文件 › 保存日历”。",
+                open: "在经典版 Outlook 中选择“文件 › 保存日历”，并包含完整详细信息。",
+                export: "或在网页版的“设置 › 日历 › 共享日历”中通过 ICS 链接下载。",
+                finish: "把文件发送到这部手机。如果为此发布了链接，请取消发布。",
             },
             google: {
                 name: "Google",
@@ -123,7 +124,8 @@ export const calendarFile = defineMessages({
             category: "类别",
             confirm_other: "导入 {{total}} 个日程",
             update: "更新日历",
-            empty: "这个文件里没有可导入的日程。",
+            empty: "没有可导入的日程",
+            emptyHint: "请确认导出 {{fileName}} 时选对了日历和日期范围。",
         },
         skipped: {
             title: "将跳过",

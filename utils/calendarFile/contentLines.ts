@@ -10,6 +10,7 @@ const DESIGN_SET = { ...ICAL.design.icalendar, value: { text: ICAL.design.icalen
 
 /** Exchange does not always quote a TZID that contains a colon, such as "(UTC+01:00) Amsterdam". */
 const UNQUOTED_TZID_PATTERN = /^([\w-]+;TZID=)([^";]+)(?=:\d{8})/i;
+/** The format allows no control character other than tab and newline, and a NUL would end the text in SQLite. */
 const CONTROL_CHARACTER_PATTERN = /[^\t\n -~\u0080-\uffff]/g;
 
 // RFC 5545 allows 75 octets a line, and ical.js does not count the space that starts a continuation.
@@ -34,7 +35,7 @@ export function parseContentLine(line: string): Property[] {
             line.replace(UNQUOTED_TZID_PATTERN, '$1"$2"'),
             DESIGN_SET,
         );
-        return values.map((value: string) => ({ parameters, value }));
+        return values.map((value: string) => ({ parameters, value: value.replace(CONTROL_CHARACTER_PATTERN, " ") }));
     } catch (error) {
         throw new ComponentError("malformed", String(error));
     }
@@ -45,7 +46,7 @@ export function formatLine(head: string, value: string | number): string {
     return ICAL.helpers.foldline(`${head}:${value}`);
 }
 
-/** Returns a folded line with `text` escaped. The format cannot hold control characters other than tab and newline. */
+/** Returns a folded line with `text` escaped. */
 export function formatTextLine(name: string, text: string): string {
     const printableText = text.replace(/\r\n?/g, "\n").replace(CONTROL_CHARACTER_PATTERN, " ");
     return formatLine(name, DESIGN_SET.value.text.toICAL(printableText));

@@ -2,6 +2,7 @@ import { eventSchema, type ExpandableEvent, type OccurrenceStatus } from "@/util
 import { moveEvent } from "@/utils/eventTimes";
 import { createId } from "@/utils/ids";
 import { findRuleProblem, joinRule, splitRule } from "@/utils/recurrenceRule";
+import { SINGLE_OCCURRENCE_RULE } from "@/utils/seriesSplit";
 import { toInstant } from "@/utils/timeZones";
 
 import { readReminderMin } from "./alarms";
@@ -14,8 +15,6 @@ import type { ZoneContext } from "./zones";
 
 /** Each RDATE is stored as a copy of its series. */
 const MAX_RDATE_COUNT = 1000;
-/** Makes a series of an event that has only RDATEs. */
-const SINGLE_OCCURRENCE_RULE = "FREQ=DAILY;COUNT=1";
 
 export type FileEvent = ExpandableEvent & FileEventDetails & { uid: string };
 

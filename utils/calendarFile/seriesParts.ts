@@ -3,8 +3,9 @@ import { createId } from "@/utils/ids";
 import { findSeriesStart } from "@/utils/series";
 import { continueSeries, truncateSeries } from "@/utils/seriesSplit";
 
+import type { EventIdentity } from "./eventGroups";
 import { indexStatuses, listStatusRows } from "./statuses";
-import { getContinuationUid, getFileUid } from "./uids";
+import { getContinuationUid, getFileUid, getPartUid } from "./uids";
 
 /** Returns `part` with those statuses of `series` and those `overrides` whose keys belong to it. */
 function assignExceptions(
@@ -26,7 +27,13 @@ function assignExceptions(
  */
 export function splitImportedSeries(imported: ExpandableEvent[], splitKeys: string[]): ExpandableEvent[] {
     const [series, ...overrides] = imported;
-    if (!series || !isSeries(series)) return imported;
+    if (!series || !isSeries(series)) {
+        return imported.map((event) =>
+            event.recurrenceId === null
+                ? event
+                : { ...event, uid: getPartUid(getFileUid(event), splitKeys, event.recurrenceId) },
+        );
+    }
     const splitKey = splitKeys.find((key) => Date.parse(key) > Date.parse(series.start));
     if (splitKey === undefined || findSeriesStart(series, Date.parse(splitKey)) === undefined) return imported;
 
@@ -37,4 +44,11 @@ export function splitImportedSeries(imported: ExpandableEvent[], splitKeys: stri
     const earlierPart = assignExceptions(truncateSeries(series, splitKey), series, overrides, (key) => key < splitKey);
     const laterPart = assignExceptions(continuation, series, overrides, (key) => key >= splitKey);
     return earlierPart.concat(splitImportedSeries(laterPart, splitKeys));
+}
+
+/** Returns the cancellation of each part that `cancellation` affects, for a series that is split at `splitKeys`. */
+export function splitCancellation(cancellation: EventIdentity, splitKeys: string[]): EventIdentity[] {
+    const { uid, recurrenceId } = cancellation;
+    if (recurrenceId !== null) return [{ uid: getPartUid(uid, splitKeys, recurrenceId), recurrenceId }];
+    return [cancellation, ...splitKeys.map((key) => ({ uid: getContinuationUid(uid, key), recurrenceId }))];
 }

@@ -11,3 +11,9 @@ export function getFileUid({ id, uid, seriesId }: Pick<CalendarEvent, "id" | "ui
 export function getContinuationUid(uid: string, occurrenceKey: string): string {
     return `${uid.split(CONTINUATION_SEPARATOR)[0]}${CONTINUATION_SEPARATOR}${occurrenceKey}`;
 }
+
+/** Returns the UID of the part that has `occurrenceKey`, for a series that is split at the ascending `splitKeys`. */
+export function getPartUid(uid: string, splitKeys: string[], occurrenceKey: string): string {
+    const splitKey = splitKeys.findLast((key) => key <= occurrenceKey);
+    return splitKey === undefined ? uid : getContinuationUid(uid, splitKey);
+}

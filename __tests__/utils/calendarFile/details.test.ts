@@ -11,6 +11,7 @@ describe("text", () => {
         ["SUMMARY:Costs\\, risks\\; C:\\\\new", "Costs, risks; C:\\new"],
         ["SUMMARY;LANGUAGE=zh-CN:季度评审 Обзор مراجعة 🎉", "季度评审 Обзор مراجعة 🎉"],
         ["SUMMARY: Two\\nlines ", "Two lines"],
+        ["SUMMARY:Road\0map", "Road map"],
         ["SUMMARY:", "Untitled event"],
     ])("%j gives the title %j", (line, title) => {
         expect(parseVevent(line).title).toBe(title);
