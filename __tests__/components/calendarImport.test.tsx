@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { selectEvents } from "@/api/events/rows";
-import { buildCalendar, buildLargeCalendar, buildVevent, readCalendarFixture } from "@/test/builders/calendarFiles";
 import { saveEvent } from "@/api/events/save";
+import { buildCalendar, buildLargeCalendar, buildVevent, readCalendarFixture } from "@/test/builders/calendarFiles";
 import { buildEvent } from "@/test/builders/events";
-import { createTestServices } from "@/test/services";
 import { closeApp, flushUpdates, renderApp } from "@/test/renderApp";
+import { createTestServices } from "@/test/services";
 import { pressButton, pressControl, selectPickerOption } from "@/test/userActions";
 
 const SINGLE_EVENT_FILE = buildCalendar(buildVevent());

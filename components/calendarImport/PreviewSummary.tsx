@@ -7,8 +7,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CalendarPreview } from "@/api/calendarFile";
-import { PickerRow } from "@/components/inputs/PickerRow";
 import { CategoryBar } from "@/components/calendar/CategoryBar";
+import { PickerRow } from "@/components/inputs/PickerRow";
 import { DividedGroup } from "@/components/ui/Divider";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";

@@ -1,9 +1,9 @@
 import { type CalendarEvent, type ExpandableEvent, isSeries } from "@/utils/events";
 import { moveEvent } from "@/utils/eventTimes";
-import { createOverride } from "@/utils/seriesExceptions";
 import { groupItems } from "@/utils/groups";
 import { hasOccurrenceKey } from "@/utils/recurrence";
 import { formatRuleTime } from "@/utils/recurrenceRule";
+import { createOverride } from "@/utils/seriesExceptions";
 import type { Task } from "@/utils/tasks";
 import { toInstant, toWallTime } from "@/utils/timeZones";
 
