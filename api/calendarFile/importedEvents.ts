@@ -7,7 +7,7 @@ import { relinkOccurrences } from "@/api/events/links";
 import { upsertEvents, upsertStatuses } from "@/api/events/rows";
 import type { EventIdentity } from "@/utils/calendarFile/eventGroups";
 import { mapMergedReference, mergeEvents } from "@/utils/calendarFile/mergeEvents";
-import { splitImportedSeries } from "@/utils/calendarFile/seriesParts";
+import { splitCancellation, splitImportedSeries } from "@/utils/calendarFile/seriesParts";
 import { listStatusRows } from "@/utils/calendarFile/statuses";
 import { getFileUid } from "@/utils/calendarFile/uids";
 import { type ExpandableEvent, isSeries } from "@/utils/events";
