@@ -25,7 +25,7 @@ async function chooseFile(text, sizeBytes?) {
 /** Returns while the import waits for the timer after its first batch. */
 async function startLargeImport() {
     const services = await chooseFile(buildLargeCalendar(200));
-    await act(async () => fireEvent.press(screen.getByRole("button", { name: "Import 200 events" })));
+    await act(async () => void fireEvent.press(screen.getByRole("button", { name: "Import 200 events" })));
     return services;
 }
 

@@ -24,12 +24,11 @@ test("an imported series appears in the calendar", async ({ app }) => {
     await expect(app.getText("Daily review 日会")).toBeVisible();
 });
 
-test("an exported file is recognised when it is imported again", async ({ app, page }) => {
-    const download = page.waitForEvent("download");
+test("an exported file is recognised when it is imported again", async ({ app }) => {
     await app.pressButton("More");
-    await app.pressButton("Export the calendar");
+    const exportPath = await app.downloadFile("Export the calendar");
 
-    await openImportPreview(app, readFileSync(await (await download).path(), "utf8"));
+    await openImportPreview(app, readFileSync(exportPath, "utf8"));
 
     await expect(app.getText("Already in your calendar")).toBeVisible();
 });
