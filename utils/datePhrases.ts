@@ -23,12 +23,18 @@ const DAY_PART_HOURS: [RegExp, number][] = [
     [/evening|night|晚/i, 19],
 ];
 
+/** Also false for the invalid date that a phrase such as "in 9999999999 years" gives. */
+function isFourDigitYear(date: Date): boolean {
+    return date.getFullYear() >= 1000 && date.getFullYear() <= 9999;
+}
+
 /** Returns the English and Chinese date phrases of `text` in their order. Of two that overlap, the longer one wins. */
 export function findDatePhrases(text: string, reference: Date, regionCode: string | null): DatePhrase[] {
     const englishParser = MONTH_FIRST_REGIONS.includes(regionCode ?? "US") ? monthFirstParser : dayFirstParser;
     const parsers = CHINESE_PATTERN.test(text) ? [englishParser, chineseParser] : [englishParser];
     const candidates = parsers
         .flatMap((parser) => parser.parse(text, reference, { forwardDate: true }))
+        .filter(({ start, end }) => isFourDigitYear(start.date()) && (!end || isFourDigitYear(end.date())))
         .sort((first, second) => second.text.trim().length - first.text.trim().length);
 
     const phrases: DatePhrase[] = [];

@@ -1,0 +1,4 @@
+export const HOUR_HEIGHT = 60;
+export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
+/** Includes the margin to the edge of the screen. */
+export const LABEL_COLUMN_WIDTH = 48;

@@ -1,0 +1,136 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { startOfDay } from "date-fns/startOfDay";
+
+import { MAX_TITLE_LENGTH } from "@/constants/limits";
+
+import {
+    type DatePhrase,
+    findDatePhrases,
+    getPhraseDurationMin,
+    getPhraseStart,
+    hasDay,
+    hasTime,
+    isRelativeTime,
+} from "./datePhrases";
+import { DAYS_PER_WEEK } from "./epochDays";
+import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
+import type { CalendarEvent, EventTimes } from "./events";
+import { REPEAT_PRESETS } from "./repeatPresets";
+import { buildRecurrenceRule, type RepeatSettings } from "./repeatSettings";
+import { alignSeries } from "./seriesEdits";
+import { getMinuteOfDay, setMinuteOfDay } from "./timelineLayout";
+
+/** Longer text cannot leave a valid title, so it is not parsed. */
+const MAX_PARSED_LENGTH = 2 * MAX_TITLE_LENGTH;
+
+/** The weekly pattern leaves "Monday" or "周一" in the text, where it is read as the day. */
+const REPEAT_PATTERNS: [RegExp, RepeatSettings][] = [
+    [/\bevery (?:week|work)day\b|每个?工作日/i, REPEAT_PRESETS.weekdays],
+    [/\bevery day\b|每天/i, REPEAT_PRESETS.daily],
+    [
+        /\bevery (?:week\b|(?=(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b))|每个?(?=(?:周|星期)[一二三四五六日天])|每周/i,
+        REPEAT_PRESETS.weekly,
+    ],
+    [/\bevery month\b|每个?月/i, REPEAT_PRESETS.monthly],
+    [/\bevery year\b|每年/i, REPEAT_PRESETS.yearly],
+];
+/** Chrono reads "for 45 min" like "in 45 min". Only these words make such a phrase a start instead of a duration. */
+const RELATIVE_START_PATTERN = /\b(?:in|within|after|later|now|ago)\b|[后内]|即|立/i;
+const CHINESE_DURATION_PATTERN =
+    /(?<![\d.:：个十])(?:\d{1,3}|[半一两三四五六七八九])个?(?:小时|分钟)(?![之以过]?[后内])/;
+const TRAILING_PREPOSITION_PATTERN = /(?:\b(?:on|at|by|from)|[在于])\s*$/i;
+const OUTER_PUNCTUATION_PATTERN = /^[\s,，、:：–-]+|[\s,，、:：@–-]+$/g;
+
+export interface QuickAddContext {
+    now: Date;
+    /** The day of an entry that names none. */
+    defaultDay: Date;
+    /** Decides whether "3/4" is in March or April. */
+    regionCode: string | null;
+    timeZone: string;
+}
+
+interface Extraction<Value> {
+    value: Value;
+    remainingText: string;
+}
+
+function removePhrases(text: string, phrases: DatePhrase[]): string {
+    return phrases.reduceRight((remainingText, phrase) => {
+        const prefix = remainingText.slice(0, phrase.index).replace(TRAILING_PREPOSITION_PATTERN, "");
+        return `${prefix} ${remainingText.slice(phrase.index + phrase.text.length)}`;
+    }, text);
+}
+
+function extractRepeat(text: string): Extraction<RepeatSettings | null> {
+    for (const [pattern, settings] of REPEAT_PATTERNS) {
+        if (pattern.test(text)) return { value: settings, remainingText: text.replace(pattern, " ") };
+    }
+    return { value: null, remainingText: text };
+}
+
+function extractDurationMin(text: string, { now, regionCode }: QuickAddContext): Extraction<number | undefined> {
+    // Chrono's Chinese parser only knows "两小时后", so a bare duration is given that suffix.
+    const [chineseDuration] = CHINESE_DURATION_PATTERN.exec(text) ?? [];
+    const phrase = chineseDuration
+        ? findDatePhrases(`${chineseDuration}后`, now, regionCode)[0]
+        : findDatePhrases(text, now, regionCode).find(
+              (candidate) => isRelativeTime(candidate) && !RELATIVE_START_PATTERN.test(candidate.text),
+          );
+    const durationMin = phrase ? differenceInMinutes(phrase.start.date(), now) : 0;
+    if (!phrase || durationMin <= 0) return { value: undefined, remainingText: text };
+    return {
+        value: durationMin,
+        remainingText: chineseDuration ? text.replace(CHINESE_DURATION_PATTERN, " ") : removePhrases(text, [phrase]),
+    };
+}
+
+/** Combines a day and a time. A time that has passed today, or on this weekday, means the next one. */
+function resolveStart(
+    timePhrase: DatePhrase,
+    dayPhrase: DatePhrase | undefined,
+    { now, defaultDay, regionCode }: QuickAddContext,
+): Date {
+    if (isRelativeTime(timePhrase)) return findDatePhrases(timePhrase.text, now, regionCode)[0]?.start.date() ?? now;
+
+    const start = setMinuteOfDay(dayPhrase?.start.date() ?? defaultDay, getMinuteOfDay(getPhraseStart(timePhrase)));
+    const hasPassedToday = start < now && start >= startOfDay(now);
+    if (!hasPassedToday || dayPhrase?.start.isCertain("day")) return start;
+    return addDays(start, dayPhrase ? DAYS_PER_WEEK : 1);
+}
+
+function extractTimes(text: string, durationMin: number | undefined, context: QuickAddContext): Extraction<EventTimes> {
+    // From midnight no time has passed yet, so Chrono leaves that decision to resolveStart.
+    const phrases = findDatePhrases(text, startOfDay(context.now), context.regionCode);
+    const timePhrase = phrases.find((phrase) => phrase.start.isCertain("hour")) ?? phrases.find(hasTime);
+    const dayPhrase =
+        timePhrase && (hasDay(timePhrase) || isRelativeTime(timePhrase)) ? timePhrase : phrases.findLast(hasDay);
+    const remainingText = removePhrases(
+        text,
+        phrases.filter((phrase) => phrase === timePhrase || phrase === dayPhrase),
+    );
+    if (timePhrase) {
+        const start = resolveStart(timePhrase, dayPhrase, context);
+        return { value: createTimedTimes(start, getPhraseDurationMin(timePhrase) ?? durationMin), remainingText };
+    }
+    const firstDay = dayPhrase?.start.date() ?? context.defaultDay;
+    const value = durationMin
+        ? createTimedTimes(getDefaultStart(firstDay, context.now), durationMin)
+        : createAllDayTimes(firstDay, dayPhrase?.end?.date() ?? firstDay);
+    return { value, remainingText };
+}
+
+/** Reads an event from English or Chinese `text`. Whatever is not its day, time, duration or repetition is its title. */
+export function parseQuickAdd(text: string, context: QuickAddContext): CalendarEvent {
+    const { defaultDay, timeZone } = context;
+    if (text.length > MAX_PARSED_LENGTH)
+        return { ...createEventDraft(createAllDayTimes(defaultDay, defaultDay), timeZone), title: text };
+
+    const repeat = extractRepeat(text.replace(/[０-９]/g, (digit) => digit.normalize("NFKC")).replace(/\s+/g, " "));
+    const duration = extractDurationMin(repeat.remainingText, context);
+    const times = extractTimes(duration.remainingText, duration.value, context);
+    const title = times.remainingText.replace(/ +/g, " ").replace(OUTER_PUNCTUATION_PATTERN, "");
+    const event = { ...createEventDraft(times.value, timeZone), title };
+    return repeat.value ? alignSeries({ ...event, recurrenceRule: buildRecurrenceRule(repeat.value, event) }) : event;
+}
