@@ -3,7 +3,7 @@ import { casual as chineseParser } from "chrono-node/zh/hans";
 import { addHours } from "date-fns/addHours";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
-import { MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
+import { FIXED_OFFSET_DAY, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
 
 export type DatePhrase = ParsedResult;
 
@@ -11,8 +11,11 @@ const MONTH_FIRST_REGIONS = ["US", "CA", "PH", "CN", "TW", "JP", "KR", "HU"];
 const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
 /** "At 3" means 15:00, whereas "at 7" means 07:00. */
 const LAST_IMPLIED_AFTERNOON_HOUR = 6;
+/** Before 02:00, Chrono reads "明天" as the current day. */
+const CHINESE_REFERENCE_MIN = 2 * 60;
+const PARSING_OPTIONS = { forwardDate: true };
 
-const CHINESE_PATTERN = /[\u4e00-\u9fff]/;
+const RELATIVE_START_PATTERN = /\b(?:in|within|after|later|next|now)\b|[后内]/i;
 const MORNING_PATTERN = /\d\s*a\.?m?\b|morning|凌晨|早|上午/i;
 const TWENTY_FOUR_HOUR_PATTERN = /\b(?:0\d|1[3-9]|2[0-3])[:：.点]/;
 /** Chrono's own hours for these words, such as 06:00 and 22:00, do not suit a working day. */
@@ -23,17 +26,24 @@ const DAY_PART_HOURS: [RegExp, number][] = [
     [/evening|night|晚/i, 19],
 ];
 
+export function containsChinese(text: string): boolean {
+    return /[\u4e00-\u9fff]/.test(text);
+}
+
 /** Also false for the invalid date that a phrase such as "in 9999999999 years" gives. */
 function isFourDigitYear(date: Date): boolean {
     return date.getFullYear() >= 1000 && date.getFullYear() <= 9999;
 }
 
 /** Returns the English and Chinese date phrases of `text` in their order. Of two that overlap, the longer one wins. */
-export function findDatePhrases(text: string, reference: Date, regionCode: string | null): DatePhrase[] {
+export function findDatePhrases(text: string, today: Date, regionCode: string | null): DatePhrase[] {
     const englishParser = MONTH_FIRST_REGIONS.includes(regionCode ?? "US") ? monthFirstParser : dayFirstParser;
-    const parsers = CHINESE_PATTERN.test(text) ? [englishParser, chineseParser] : [englishParser];
-    const candidates = parsers
-        .flatMap((parser) => parser.parse(text, reference, { forwardDate: true }))
+    // An early reference keeps Chrono from moving "Friday at 3" to the next week because 03:00 has passed.
+    const englishPhrases = englishParser.parse(text, setMinuteOfDay(today, 0), PARSING_OPTIONS);
+    const chinesePhrases = containsChinese(text)
+        ? chineseParser.parse(text, setMinuteOfDay(today, CHINESE_REFERENCE_MIN), PARSING_OPTIONS)
+        : [];
+    const candidates = [...englishPhrases, ...chinesePhrases]
         .filter(({ start, end }) => isFourDigitYear(start.date()) && (!end || isFourDigitYear(end.date())))
         .sort((first, second) => second.text.trim().length - first.text.trim().length);
 
@@ -52,6 +62,17 @@ export function findDatePhrases(text: string, reference: Date, regionCode: strin
 /** Returns true for a phrase that counts from the current time, such as "in 20 minutes". */
 export function isRelativeTime({ start, text }: DatePhrase): boolean {
     return start.isCertain("second") && !/\d[:：]\d/.test(text);
+}
+
+/** Returns the minutes that a relative time such as "in 2 hours" counts forward. */
+export function getRelativeOffsetMin(text: string): number {
+    const [phrase] = findDatePhrases(text, FIXED_OFFSET_DAY, null);
+    return phrase ? differenceInMinutes(phrase.start.date(), phrase.refDate) : 0;
+}
+
+/** Tells "for 45 min" from "in 45 min", which Chrono reads alike. */
+export function isDuration(phrase: DatePhrase): boolean {
+    return isRelativeTime(phrase) && !RELATIVE_START_PATTERN.test(phrase.text) && getRelativeOffsetMin(phrase.text) > 0;
 }
 
 export function hasDay({ start }: DatePhrase): boolean {

@@ -7,11 +7,10 @@ import { getReminderOffset } from "./eventReminders";
 import { type EventTimes, getOccurrenceRange, type Occurrence } from "./events";
 import type { Formatter } from "./formatter";
 import { getPeriodRange } from "./periods";
-import { getLastInstant, MINUTES_PER_DAY } from "./timelineLayout";
+import { FIXED_OFFSET_DAY, getLastInstant, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
 
 function formatMinuteOfDay(minuteOfDay: number, { formatTime }: Formatter): string {
-    // No zone changed its offset on this date, so every minute of it exists.
-    return formatTime(new Date(2024, 0, 15, 0, minuteOfDay));
+    return formatTime(setMinuteOfDay(FIXED_OFFSET_DAY, minuteOfDay));
 }
 
 /** Returns "14:00", or "2 PM" on a 12-hour clock. */

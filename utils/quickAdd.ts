@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { addMinutes } from "date-fns/addMinutes";
 import { startOfDay } from "date-fns/startOfDay";
 
 import { MAX_TITLE_LENGTH } from "@/constants/limits";
@@ -9,13 +9,15 @@ import {
     findDatePhrases,
     getPhraseDurationMin,
     getPhraseStart,
+    getRelativeOffsetMin,
     hasDay,
     hasTime,
+    isDuration,
     isRelativeTime,
 } from "./datePhrases";
 import { DAYS_PER_WEEK } from "./epochDays";
 import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
-import type { CalendarEvent, EventTimes } from "./events";
+import { type CalendarEvent, EVENT_DEFAULTS, type EventCategory, type EventTimes } from "./events";
 import { REPEAT_PRESETS } from "./repeatPresets";
 import { buildRecurrenceRule, type RepeatSettings } from "./repeatSettings";
 import { alignSeries } from "./seriesEdits";
@@ -35,8 +37,17 @@ const REPEAT_PATTERNS: [RegExp, RepeatSettings][] = [
     [/\bevery month\b|每个?月/i, REPEAT_PRESETS.monthly],
     [/\bevery year\b|每年/i, REPEAT_PRESETS.yearly],
 ];
-/** Chrono reads "for 45 min" like "in 45 min". Only these words make such a phrase a start instead of a duration. */
-const RELATIVE_START_PATTERN = /\b(?:in|within|after|later|now|ago)\b|[后内]|即|立/i;
+/** The first match in the title preselects the category. */
+const CATEGORY_PATTERNS: [RegExp, EventCategory][] = [
+    [/\b(?:meeting|call|sync|review|interview)\b|会|面试|评审/i, "meeting"],
+    [/\b(?:lunch|coffee|break|walk|nap)\b|午[饭餐休]|咖啡|休息|散步/i, "break"],
+    [
+        /\b(?:dinner|gym|yoga|doctor|dentist|birthday|holiday|family)\b|晚[饭餐]|健身|跑步|医|体检|生日|休假/i,
+        "personal",
+    ],
+    [/\b(?:course|class|study|learn|training|webinar)\b|课|学习|培训|读书/i, "learning"],
+    [/\b(?:project|write|draft|report|deadline|release)\b|项目|写|报告|方案|上线/i, "project"],
+];
 const CHINESE_DURATION_PATTERN =
     /(?<![\d.:：个十])(?:\d{1,3}|[半一两三四五六七八九])个?(?:小时|分钟)(?![之以过]?[后内])/;
 const TRAILING_PREPOSITION_PATTERN = /(?:\b(?:on|at|by|from)|[在于])\s*$/i;
@@ -71,18 +82,18 @@ function extractRepeat(text: string): Extraction<RepeatSettings | null> {
 }
 
 function extractDurationMin(text: string, { now, regionCode }: QuickAddContext): Extraction<number | undefined> {
-    // Chrono's Chinese parser only knows "两小时后", so a bare duration is given that suffix.
     const [chineseDuration] = CHINESE_DURATION_PATTERN.exec(text) ?? [];
-    const phrase = chineseDuration
-        ? findDatePhrases(`${chineseDuration}后`, now, regionCode)[0]
-        : findDatePhrases(text, now, regionCode).find(
-              (candidate) => isRelativeTime(candidate) && !RELATIVE_START_PATTERN.test(candidate.text),
-          );
-    const durationMin = phrase ? differenceInMinutes(phrase.start.date(), now) : 0;
-    if (!phrase || durationMin <= 0) return { value: undefined, remainingText: text };
+    // Chrono's Chinese parser only knows "两小时后", so a bare duration is given that suffix.
+    if (chineseDuration)
+        return {
+            value: getRelativeOffsetMin(`${chineseDuration}后`),
+            remainingText: text.replace(CHINESE_DURATION_PATTERN, " "),
+        };
+
+    const phrase = findDatePhrases(text, now, regionCode).find(isDuration);
     return {
-        value: durationMin,
-        remainingText: chineseDuration ? text.replace(CHINESE_DURATION_PATTERN, " ") : removePhrases(text, [phrase]),
+        value: phrase && getRelativeOffsetMin(phrase.text),
+        remainingText: removePhrases(text, phrase ? [phrase] : []),
     };
 }
 
@@ -92,7 +103,7 @@ function resolveStart(
     dayPhrase: DatePhrase | undefined,
     { now, defaultDay, regionCode }: QuickAddContext,
 ): Date {
-    if (isRelativeTime(timePhrase)) return findDatePhrases(timePhrase.text, now, regionCode)[0]?.start.date() ?? now;
+    if (isRelativeTime(timePhrase)) return addMinutes(now, getRelativeOffsetMin(timePhrase.text));
 
     const start = setMinuteOfDay(dayPhrase?.start.date() ?? defaultDay, getMinuteOfDay(getPhraseStart(timePhrase)));
     const hasPassedToday = start < now && start >= startOfDay(now);
@@ -131,6 +142,7 @@ export function parseQuickAdd(text: string, context: QuickAddContext): CalendarE
     const duration = extractDurationMin(repeat.remainingText, context);
     const times = extractTimes(duration.remainingText, duration.value, context);
     const title = times.remainingText.replace(/ +/g, " ").replace(OUTER_PUNCTUATION_PATTERN, "");
-    const event = { ...createEventDraft(times.value, timeZone), title };
+    const category = CATEGORY_PATTERNS.find(([pattern]) => pattern.test(title))?.[1] ?? EVENT_DEFAULTS.category;
+    const event = { ...createEventDraft(times.value, timeZone), title, category };
     return repeat.value ? alignSeries({ ...event, recurrenceRule: buildRecurrenceRule(repeat.value, event) }) : event;
 }

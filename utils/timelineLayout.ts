@@ -3,8 +3,11 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { type DateRange, getPeriodRange } from "./periods";
 
 export const MINUTES_PER_DAY = 24 * 60;
-/** A shorter block could not show one line of text. */
-export const MIN_BLOCK_MIN = 24;
+/** A day without a daylight-saving change, for calculations that concern only a time of day. */
+export const FIXED_OFFSET_DAY = new Date(2024, 0, 15);
+
+/** A shorter block could not show its title and checkbox. */
+const MIN_BLOCK_MIN = 30;
 
 /** Half-open, in minutes since midnight for a block and in day indexes for a bar. */
 interface Interval<Item> {

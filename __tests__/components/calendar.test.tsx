@@ -222,10 +222,10 @@ describe("quick add", () => {
         await renderCalendar();
 
         await fillFields({ "Quick add": "Lunch tomorrow 12:30" });
-        await pressControl("radio", "Break");
+        await pressControl("radio", "Personal");
         await pressButton("Add");
 
-        expect(queryButton("Lunch, 12:30, Break, Medium")).toBeOnTheScreen();
+        expect(queryButton("Lunch, 12:30, Personal, Medium")).toBeOnTheScreen();
     });
 
     test("submitting twice saves one event", async () => {

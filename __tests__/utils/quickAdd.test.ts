@@ -39,6 +39,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
         ["明天 午饭 12:30", "午饭", "03-13 12:30", "03-13 13:30"],
         ["下周一上午10点到11点半 评审", "评审", "03-15 10:00", "03-15 11:30"],
         ["后天下午两点半面试", "面试", "03-14 14:30", "03-14 15:30"],
+        ["明晚 聚餐", "聚餐", "03-13 19:00", "03-13 20:00"],
         ["半小时后 打电话", "打电话", "03-12 10:20", "03-12 11:20"],
         ["周会 tomorrow 3pm", "周会", "03-13 15:00", "03-13 16:00"],
     ])("%j is read as a timed event", (text, ...expected) => {
@@ -51,6 +52,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
         ["Check in tomorrow", "Check in", "03-13", "03-13"],
         ["Buy sun cream tomorrow", "Buy sun cream", "03-13", "03-13"],
         ["Read 10 pages", "Read 10 pages", "03-12", "03-12"],
+        ["明天 交报告", "交报告", "03-13", "03-13"],
         ["3月15号到3月17号 出差", "出差", "03-15", "03-17"],
     ])("%j has no time and is read as an all-day event", (text, ...expected) => {
         expect(summarizeEvent(parseText(text))).toEqual(expected);
@@ -104,6 +106,15 @@ test.each([
     ["GB", "2027-05-04"],
 ])("a numeric date follows the order of the region %s", (regionCode, expectedStart) => {
     expect(parseText("Tax return 4/5", { regionCode }).start).toBe(expectedStart);
+});
+
+test.each([
+    ["Lunch tomorrow 12:30", "break"],
+    ["Lunch meeting tomorrow 12:30", "meeting"],
+    ["今晚8点 健身", "personal"],
+    ["Quarterly numbers", "meeting"],
+])("%j preselects the category %s", (text, expectedCategory) => {
+    expect(parseText(text).category).toBe(expectedCategory);
 });
 
 test("a time without a day falls on the selected day", () => {

@@ -40,7 +40,7 @@ export function AllDayRow({ range, occurrences, onOpen }: AllDayRowProps): React
                             height={LANE_HEIGHT}
                             leftRatio={start / dayCount}
                             widthRatio={(end - start) / dayCount}
-                            isDetailed={dayCount === 1}
+                            layout={dayCount === 1 ? "detailed" : "compact"}
                             onOpen={onOpen}
                         />
                     ))}
@@ -51,6 +51,6 @@ export function AllDayRow({ range, occurrences, onOpen }: AllDayRowProps): React
 }
 
 const styles = StyleSheet.create({
-    row: { paddingVertical: SPACING.xs },
+    row: { paddingBottom: SPACING.xs },
     lanes: { flex: 1, maxHeight: MAX_VISIBLE_LANE_COUNT * LANE_HEIGHT },
 });

@@ -1,5 +1,5 @@
-import { XIcon } from "phosphor-react-native/src/icons/X";
 import { FunnelSimpleIcon } from "phosphor-react-native/src/icons/FunnelSimple";
+import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -11,12 +11,11 @@ import { useFormatter } from "@/hooks/useFormatter";
 import type { EventCategory } from "@/utils/events";
 import { parseDayKey } from "@/utils/periods";
 
+import { MAX_GRID_FONT_SCALE } from "./gridMetrics";
+
 const CIRCLE_DIAMETER = 32;
 const DOT_SIZE = 5;
 const MAX_DOT_COUNT = 3;
-
-/** Text in a grid of seven columns cannot grow further. */
-export const MAX_GRID_FONT_SCALE = 1.3;
 
 interface DayState {
     isSelected: boolean;

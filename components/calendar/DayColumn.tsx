@@ -11,8 +11,8 @@ import { SLOT_MIN } from "@/utils/eventDrafts";
 import { getOccurrenceId, getOccurrenceRange, type Occurrence } from "@/utils/events";
 import { getMinuteOfDay, layOutBlocks } from "@/utils/timelineLayout";
 
-import { EventBlock } from "./EventBlock";
-import { MINUTE_HEIGHT } from "./timelineMetrics";
+import { type BlockLayout, EventBlock } from "./EventBlock";
+import { MINUTE_HEIGHT } from "./gridMetrics";
 import type { CalendarViewProps } from "./viewProps";
 
 const MARKER_SIZE = 10;
@@ -47,13 +47,23 @@ export function DayColumn({ day, occurrences, isOnlyColumn, onOpen, onCreate }: 
         pressedSlotMin.current = locationY ? Math.floor(locationY / MINUTE_HEIGHT / SLOT_MIN) * SLOT_MIN : undefined;
     }
 
+    function createEvent(): void {
+        onCreate(day, pressedSlotMin.current);
+        pressedSlotMin.current = undefined;
+    }
+
+    function getLayout(laneCount: number): BlockLayout {
+        if (isOnlyColumn) return laneCount <= MAX_DETAILED_LANE_COUNT ? "detailed" : "compact";
+        return laneCount === 1 ? "compact" : "narrow";
+    }
+
     return (
         <View style={[styles.column, !isOnlyColumn && { borderLeftWidth: 1, borderColor: colors.divider }]}>
             <Pressable
                 role="button"
                 aria-label={t("calendar.addEventOn", { day: formatDate(day, "longWeekdayDayMonth") })}
                 onPressIn={recordPressedSlot}
-                onPress={() => onCreate(day, pressedSlotMin.current)}
+                onPress={createEvent}
                 style={StyleSheet.absoluteFill}
             />
             {layOutBlocks(occurrences, getOccurrenceRange, day).map(({ item, start, end, laneIndex, laneCount }) => (
@@ -64,7 +74,7 @@ export function DayColumn({ day, occurrences, isOnlyColumn, onOpen, onCreate }: 
                     height={(end - start) * MINUTE_HEIGHT}
                     leftRatio={laneIndex / laneCount}
                     widthRatio={1 / laneCount}
-                    isDetailed={isOnlyColumn && laneCount <= MAX_DETAILED_LANE_COUNT}
+                    layout={getLayout(laneCount)}
                     onOpen={onOpen}
                 />
             ))}

@@ -10,7 +10,8 @@ import type { CategoriesByDay } from "@/utils/categoriesByDay";
 import { DAYS_PER_WEEK } from "@/utils/epochDays";
 import { type DateRange, getDayKey, listDays } from "@/utils/periods";
 
-import { DayCell, MAX_GRID_FONT_SCALE } from "./DayCell";
+import { DayCell } from "./DayCell";
+import { MAX_GRID_FONT_SCALE } from "./gridMetrics";
 
 interface DayGridProps {
     /** Whole weeks. */

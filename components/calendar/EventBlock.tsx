@@ -2,34 +2,28 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Flex";
 import { Touchable } from "@/components/ui/Touchable";
 import { applyOpacity } from "@/constants/colors";
-import { SPACING } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
-import { describeHours, describeOccurrence, describeTimes } from "@/utils/eventDescriptions";
-import type { Occurrence } from "@/utils/events";
+import { describeOccurrence, describeTimes } from "@/utils/eventDescriptions";
 
-import { CategoryBar } from "./CategoryBar";
-import { MAX_GRID_FONT_SCALE } from "./DayCell";
+import { type BlockContentProps, CompactContent, DetailedContent, NarrowContent } from "./BlockContents";
 import { EventCheckbox } from "./EventCheckbox";
 import type { CalendarViewProps } from "./viewProps";
 
-const TWO_LINE_HEIGHT = 45;
-const THREE_LINE_HEIGHT = 75;
+const CONTENT_COMPONENTS = { detailed: DetailedContent, compact: CompactContent, narrow: NarrowContent };
 
-interface EventBlockProps extends Pick<CalendarViewProps, "onOpen"> {
-    occurrence: Occurrence;
+export type BlockLayout = keyof typeof CONTENT_COMPONENTS;
+
+interface EventBlockProps extends BlockContentProps, Pick<CalendarViewProps, "onOpen"> {
     top: number;
-    height: number;
     /** Fractions of the parent's width. */
     leftRatio: number;
     widthRatio: number;
-    /** Adds the checkbox and, as far as the height allows, the hours, category and priority. */
-    isDetailed: boolean;
+    layout: BlockLayout;
 }
 
 /** One occurrence on the timeline. */
@@ -39,62 +33,29 @@ export const EventBlock = memo(function EventBlock({
     height,
     leftRatio,
     widthRatio,
-    isDetailed,
+    layout,
     onOpen,
 }: EventBlockProps): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
     const today = useToday();
-    const { title, category, priority, completed } = occurrence;
-    const tint = applyOpacity(colors.category[category], completed ? 0.07 : 0.16);
-    const textProps = {
-        color: completed ? "secondaryText" : "text",
-        maxFontSizeMultiplier: MAX_GRID_FONT_SCALE,
-    } as const;
-
-    const content = isDetailed ? (
-        <>
-            <CategoryBar category={category} width={3} />
-            <Column grows>
-                <AppText {...textProps} variant="label" numberOfLines={1} style={completed && styles.completed}>
-                    {title}
-                </AppText>
-                {height >= TWO_LINE_HEIGHT && (
-                    <AppText
-                        {...textProps}
-                        variant="caption"
-                        numberOfLines={height >= THREE_LINE_HEIGHT ? 2 : 1}
-                        style={styles.details}>
-                        {[
-                            describeHours(occurrence, formatter),
-                            t(`events.categories.${category}`),
-                            t(`events.priorities.${priority}`),
-                        ].join(" · ")}
-                    </AppText>
-                )}
-            </Column>
-        </>
-    ) : (
-        <AppText {...textProps} variant="footnote" style={[styles.narrowTitle, completed && styles.completed]}>
-            {title}
-        </AppText>
-    );
-
+    const tint = applyOpacity(colors.category[occurrence.category], occurrence.completed ? 0.07 : 0.18);
+    const Content = CONTENT_COMPONENTS[layout];
     return (
         <View style={[styles.frame, { top, height, left: `${leftRatio * 100}%`, width: `${widthRatio * 100}%` }]}>
             <View style={[styles.block, { backgroundColor: colors.page }]}>
-                <View style={[styles.tint, { backgroundColor: tint }, isDetailed && styles.checkboxInset]}>
+                <View style={[styles.tint, { backgroundColor: tint }]}>
                     <Touchable
                         aria-label={describeOccurrence(occurrence, describeTimes(occurrence, today, t, formatter), t)}
                         onPress={() => onOpen(occurrence)}
-                        style={[styles.target, isDetailed && styles.detailedTarget]}>
-                        {content}
+                        style={styles.target}>
+                        <Content occurrence={occurrence} height={height} />
                     </Touchable>
-                    {isDetailed && (
-                        <Column justify="center" style={styles.checkbox}>
+                    {layout === "detailed" && (
+                        <View style={styles.checkbox}>
                             <EventCheckbox occurrence={occurrence} />
-                        </Column>
+                        </View>
                     )}
                 </View>
             </View>
@@ -105,20 +66,8 @@ export const EventBlock = memo(function EventBlock({
 const styles = StyleSheet.create({
     frame: { position: "absolute", padding: 1 },
     // The opaque layer keeps the hour lines from showing through the tint.
-    block: { flex: 1, borderRadius: 6, overflow: "hidden" },
+    block: { flex: 1, borderRadius: SPACING.xs, overflow: "hidden" },
     tint: { flex: 1, flexDirection: "row" },
-    checkboxInset: { paddingRight: SPACING.md },
-    checkbox: { maxHeight: TWO_LINE_HEIGHT },
-    target: { flex: 1, minWidth: 0, minHeight: 0, justifyContent: "flex-start", paddingLeft: 3, paddingTop: 1 },
-    detailedTarget: {
-        flexDirection: "row",
-        gap: SPACING.sm,
-        paddingLeft: 6,
-        paddingRight: SPACING.xs,
-        paddingTop: SPACING.xs,
-        paddingBottom: SPACING.xs,
-    },
-    narrowTitle: { fontSize: 11, lineHeight: 13 },
-    details: { fontSize: 12, lineHeight: 16 },
-    completed: { textDecorationLine: "line-through" },
+    target: { flex: 1, minWidth: 0, minHeight: 0, justifyContent: "flex-start" },
+    checkbox: { width: TOUCH_TARGET, maxHeight: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
 });

@@ -12,8 +12,8 @@ import { type Occurrence, overlapsRange } from "@/utils/events";
 import { type DateRange, getPeriodRange, listDays } from "@/utils/periods";
 
 import { DayColumn } from "./DayColumn";
+import { HOUR_HEIGHT, LABEL_COLUMN_WIDTH } from "./gridMetrics";
 import { TimelineLabel } from "./TimelineLabel";
-import { HOUR_HEIGHT, LABEL_COLUMN_WIDTH } from "./timelineMetrics";
 import type { CalendarViewProps } from "./viewProps";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);

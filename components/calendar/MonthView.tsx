@@ -37,7 +37,7 @@ export function MonthView({
     const monthKey = getPeriodKey("month", selectedDay);
     const dayQuery = useOccurrences(getPeriodRange("day", selectedDay), filter);
     const { data: categoriesByDay = {} } = useCategoriesByDay(gridRange, filter);
-    const occurrences = dayQuery.isError || dayQuery.isPlaceholderData ? undefined : dayQuery.data;
+    const occurrences = dayQuery.isError ? undefined : dayQuery.data;
     const totalCount = occurrences?.length ?? 0;
     const completedCount = occurrences?.filter(({ completed }) => completed).length;
 
@@ -59,7 +59,7 @@ export function MonthView({
         </Column>
     );
     const emptyDay = (
-        <QueryView query={{ data: occurrences, isError: dayQuery.isError, refetch: dayQuery.refetch }}>
+        <QueryView query={dayQuery}>
             {() => (
                 <EmptyDay
                     isFiltered={isFilterActive(filter)}

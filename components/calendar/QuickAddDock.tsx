@@ -14,7 +14,7 @@ import { useCurrentMinute } from "@/hooks/useClock";
 import { useColors } from "@/hooks/useColors";
 import { useSaveEvent } from "@/hooks/useEvents";
 import { describeTimes } from "@/utils/eventDescriptions";
-import { type CalendarEvent, EVENT_DEFAULTS, eventSchema } from "@/utils/events";
+import { type CalendarEvent, type EventCategory, eventSchema } from "@/utils/events";
 import { parseQuickAdd } from "@/utils/quickAdd";
 
 import { QuickAddPreview } from "./QuickAddPreview";
@@ -35,9 +35,10 @@ export function QuickAddDock({ draftId, selectedDay, onCreate, onEdit, onSaved }
     const now = useCurrentMinute();
     const saveEvent = useSaveEvent();
     const [text, setText] = useState("");
-    const [category, setCategory] = useState(EVENT_DEFAULTS.category);
+    const [chosenCategory, setChosenCategory] = useState<EventCategory>();
     const context = { now, defaultDay: selectedDay, regionCode: locale.regionCode, timeZone };
-    const draft = text.trim() === "" ? null : { ...parseQuickAdd(text, context), id: draftId, category };
+    const parsed = text.trim() === "" ? null : parseQuickAdd(text, context);
+    const draft = parsed && { ...parsed, id: draftId, category: chosenCategory ?? parsed.category };
 
     function handleSaved(event: CalendarEvent): void {
         Keyboard.dismiss();
@@ -55,7 +56,7 @@ export function QuickAddDock({ draftId, selectedDay, onCreate, onEdit, onSaved }
     };
     return (
         <View style={[styles.dock, surfaceStyle]}>
-            {draft && <QuickAddPreview draft={draft} onChangeCategory={setCategory} onSave={saveDraft} />}
+            {draft && <QuickAddPreview draft={draft} onChangeCategory={setChosenCategory} onSave={saveDraft} />}
             <Row style={styles.inputRow}>
                 <BareInput
                     aria-label={t("quickAdd.title")}

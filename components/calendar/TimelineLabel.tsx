@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TEXT_VARIANTS } from "@/constants/typography";
 
-import { LABEL_COLUMN_WIDTH } from "./timelineMetrics";
+import { LABEL_COLUMN_WIDTH } from "./gridMetrics";
 
 interface TimelineLabelProps {
     /** The distance from the top of the parent to the centre of the text. */

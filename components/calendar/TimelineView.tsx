@@ -12,9 +12,9 @@ import { getPeriodKey, getPeriodRange } from "@/utils/periods";
 
 import { AllDayRow } from "./AllDayRow";
 import { DayGrid } from "./DayGrid";
+import { LABEL_COLUMN_WIDTH } from "./gridMetrics";
 import { HourGrid } from "./HourGrid";
 import { SwipeView } from "./SwipeView";
-import { LABEL_COLUMN_WIDTH } from "./timelineMetrics";
 import type { CalendarViewProps } from "./viewProps";
 
 interface TimelineViewProps extends CalendarViewProps {
@@ -39,18 +39,16 @@ export function TimelineView({
 
     return (
         <SwipeView pageKey={getPeriodKey(period, selectedDay)} onStep={onStep} style={styles[period]}>
-            {period === "week" ? (
-                <View style={styles.columnHeaders}>
-                    <DayGrid range={weekRange} onSelectDay={onSelectDay} />
-                </View>
-            ) : (
+            <View style={period === "week" ? styles.columnHeaders : styles.dayPicker}>
                 <DayGrid
                     range={weekRange}
-                    selectedDay={selectedDay}
-                    categoriesByDay={groupCategoriesByDay(weekOccurrences, weekRange)}
                     onSelectDay={onSelectDay}
+                    {...(period === "day" && {
+                        selectedDay,
+                        categoriesByDay: groupCategoriesByDay(weekOccurrences, weekRange),
+                    })}
                 />
-            )}
+            </View>
             <QueryView query={weekQuery}>
                 {() => (
                     <>
@@ -72,5 +70,6 @@ export function TimelineView({
 const styles = StyleSheet.create({
     week: { flex: 1, marginLeft: -GUTTER, marginRight: SPACING.xs - GUTTER },
     day: { flex: 1, marginHorizontal: -SPACING.sm },
+    dayPicker: { marginHorizontal: SPACING.sm, marginBottom: SPACING.sm },
     columnHeaders: { marginLeft: LABEL_COLUMN_WIDTH, marginBottom: -SPACING.xs },
 });

@@ -13,8 +13,10 @@ defineScenes("calendar", async (app, captureScene) => {
 
     await app.fillFields({ [t("quickAdd.title")]: "Team offsite today to Sunday" });
     await app.pressButton(t("common.add"));
+    const toast = app.getText(t("quickAdd.added", { times: "" }));
+    await toast.waitFor();
     await app.getControl("tab", t("common.period.week")).click();
-    await app.page.clock.runFor(3000);
+    await toast.waitFor({ state: "hidden" });
     await captureScene("calendar-week");
 
     await app.getControl("tab", t("common.period.day")).click();

@@ -1,0 +1,120 @@
+import type { ComponentProps, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Dot } from "@/components/ui/Dot";
+import { Column, Row } from "@/components/ui/Flex";
+import { SPACING } from "@/constants/layout";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { containsChinese } from "@/utils/datePhrases";
+import { describeHours } from "@/utils/eventDescriptions";
+import type { Occurrence } from "@/utils/events";
+
+import { CategoryBar } from "./CategoryBar";
+import { MAX_GRID_FONT_SCALE } from "./gridMetrics";
+
+const TWO_LINE_HEIGHT = 45;
+const THREE_LINE_HEIGHT = 60;
+const SMALL_LINE_HEIGHT = 12;
+
+export interface BlockContentProps {
+    occurrence: Occurrence;
+    height: number;
+}
+
+function BlockTitle({
+    occurrence,
+    style,
+    ...textProps
+}: { occurrence: Occurrence } & ComponentProps<typeof AppText>): ReactElement {
+    return (
+        <AppText
+            variant="label"
+            color={occurrence.completed ? "secondaryText" : "text"}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={[occurrence.completed && styles.completed, style]}
+            {...textProps}>
+            {occurrence.title}
+        </AppText>
+    );
+}
+
+function CategoryEdge({ occurrence }: { occurrence: Occurrence }): ReactElement {
+    const backgroundColor = useColors().category[occurrence.category];
+    return <View style={{ height: 2, backgroundColor, opacity: occurrence.completed ? 0.35 : 1 }} />;
+}
+
+/** The title and, as far as `height` allows, the hours, the category and the priority. */
+export function DetailedContent({ occurrence, height }: BlockContentProps): ReactElement {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const formatter = useFormatter();
+    const { category, priority, completed } = occurrence;
+
+    function renderDetail(text: string): ReactElement {
+        return (
+            <AppText
+                color={completed ? "secondaryText" : "text"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                style={styles.detail}>
+                {text}
+            </AppText>
+        );
+    }
+
+    return (
+        <Row grows gap="sm" align="flex-start">
+            <CategoryBar category={category} />
+            <Column grows style={styles.detailedText}>
+                <BlockTitle occurrence={occurrence} numberOfLines={1} />
+                {height >= TWO_LINE_HEIGHT && renderDetail(describeHours(occurrence, formatter))}
+                {height >= THREE_LINE_HEIGHT && (
+                    <Row gap="xs">
+                        {renderDetail(`${t(`events.categories.${category}`)} ·`)}
+                        <Dot color={colors.priority[priority]} size={6} />
+                        {renderDetail(t(`events.priorities.${priority}`))}
+                    </Row>
+                )}
+            </Column>
+        </Row>
+    );
+}
+
+export function CompactContent({ occurrence }: BlockContentProps): ReactElement {
+    return (
+        <>
+            <CategoryEdge occurrence={occurrence} />
+            <BlockTitle occurrence={occurrence} style={styles.smallTitle} />
+        </>
+    );
+}
+
+/** A lane that is narrower than a word runs the title downward. Chinese can wrap after any character instead. */
+export function NarrowContent({ occurrence, height }: BlockContentProps): ReactElement {
+    if (containsChinese(occurrence.title)) return <CompactContent occurrence={occurrence} height={height} />;
+    return (
+        <>
+            <CategoryEdge occurrence={occurrence} />
+            <View style={[styles.rotated, { width: height - SPACING.sm }]}>
+                <BlockTitle occurrence={occurrence} numberOfLines={1} style={styles.smallTitle} />
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    completed: { textDecorationLine: "line-through" },
+    detailedText: { paddingTop: 3 },
+    detail: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
+    smallTitle: { paddingLeft: 2, paddingTop: 1, fontSize: 10, lineHeight: SMALL_LINE_HEIGHT, letterSpacing: -0.1 },
+    rotated: {
+        position: "absolute",
+        top: 3,
+        left: SMALL_LINE_HEIGHT + SPACING.xs,
+        transformOrigin: "left top",
+        transform: [{ rotate: "90deg" }],
+    },
+});
