@@ -4,9 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "@/components/ui/Divider";
 import { QueryView } from "@/components/ui/QueryView";
 import { GUTTER, SPACING } from "@/constants/layout";
-import { useOccurrences } from "@/hooks/useEvents";
+import { useCategoriesByDay, useOccurrences } from "@/hooks/useEvents";
 import { isShownAsBar } from "@/utils/calendarViews";
-import { groupCategoriesByDay } from "@/utils/categoriesByDay";
 import { overlapsRange } from "@/utils/events";
 import { getPeriodKey, getPeriodRange } from "@/utils/periods";
 
@@ -16,6 +15,19 @@ import { LABEL_COLUMN_WIDTH } from "./gridMetrics";
 import { HourGrid } from "./HourGrid";
 import { SwipeView } from "./SwipeView";
 import type { CalendarViewProps } from "./viewProps";
+
+function DayPicker({
+    filter,
+    ...gridProps
+}: Pick<CalendarViewProps, "selectedDay" | "filter" | "onSelectDay">): ReactElement {
+    const range = getPeriodRange("week", gridProps.selectedDay);
+    const { data: categoriesByDay } = useCategoriesByDay(range, filter);
+    return (
+        <View style={styles.dayPicker}>
+            <DayGrid {...gridProps} range={range} categoriesByDay={categoriesByDay} />
+        </View>
+    );
+}
 
 interface TimelineViewProps extends CalendarViewProps {
     period: "week" | "day";
@@ -30,26 +42,21 @@ export function TimelineView({
     onOpen,
     onCreate,
 }: TimelineViewProps): ReactElement {
-    const weekRange = getPeriodRange("week", selectedDay);
     const range = getPeriodRange(period, selectedDay);
-    // The day view also reads the whole week, for the dots of its row of days.
-    const weekQuery = useOccurrences(weekRange, filter);
-    const weekOccurrences = weekQuery.data ?? [];
-    const occurrences = weekOccurrences.filter((occurrence) => overlapsRange(occurrence, range));
+    const query = useOccurrences(range, filter);
+    // The query keeps the occurrences of the previous range until those of the new one have loaded.
+    const occurrences = query.data?.filter((occurrence) => overlapsRange(occurrence, range)) ?? [];
 
     return (
         <SwipeView pageKey={getPeriodKey(period, selectedDay)} onStep={onStep} style={styles[period]}>
-            <View style={period === "week" ? styles.columnHeaders : styles.dayPicker}>
-                <DayGrid
-                    range={weekRange}
-                    onSelectDay={onSelectDay}
-                    {...(period === "day" && {
-                        selectedDay,
-                        categoriesByDay: groupCategoriesByDay(weekOccurrences, weekRange),
-                    })}
-                />
-            </View>
-            <QueryView query={weekQuery}>
+            {period === "week" ? (
+                <View style={styles.columnHeaders}>
+                    <DayGrid range={range} onSelectDay={onSelectDay} />
+                </View>
+            ) : (
+                <DayPicker selectedDay={selectedDay} filter={filter} onSelectDay={onSelectDay} />
+            )}
+            <QueryView query={query}>
                 {() => (
                     <>
                         <AllDayRow range={range} occurrences={occurrences.filter(isShownAsBar)} onOpen={onOpen} />
