@@ -5,7 +5,7 @@ import { HOUR_MS } from "@/constants/time";
 import { listMarchOccurrences, renderCalendar } from "@/test/calendar";
 import { advanceTime, flushUpdates } from "@/test/renderApp";
 import { changeTimeZone } from "@/test/services";
-import { fillFields, pressButton, pressControl, selectDateTime } from "@/test/userActions";
+import { fillFields, pressButton, pressControl, selectDateTime, selectPickerOption } from "@/test/userActions";
 
 const CLIMBING = { title: "Climbing", category: "personal", priority: "low", start: "2027-03-12T18:30" };
 
@@ -222,7 +222,7 @@ describe("quick add", () => {
         await renderCalendar();
 
         await fillFields({ "Quick add": "Lunch tomorrow 12:30" });
-        await pressControl("radio", "Personal");
+        await selectPickerOption("Category", "Personal");
         await pressButton("Add");
 
         expect(queryButton("Lunch, 12:30, Personal, Medium")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Dot } from "@/components/ui/Dot";
 import { Column, Row } from "@/components/ui/Flex";
-import { SPACING } from "@/constants/layout";
+import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { containsChinese } from "@/utils/datePhrases";
@@ -72,7 +72,7 @@ export function DetailedContent({ occurrence, height }: BlockContentProps): Reac
                 <BlockTitle occurrence={occurrence} numberOfLines={1} />
                 {height >= TWO_LINE_HEIGHT && renderDetail(describeHours(occurrence, formatter))}
                 {height >= THREE_LINE_HEIGHT && (
-                    <Row gap="xs">
+                    <Row gap="xs" style={styles.belowCheckbox}>
                         {renderDetail(`${t(`events.categories.${category}`)} ·`)}
                         <Dot color={colors.priority[priority]} size={6} />
                         {renderDetail(t(`events.priorities.${priority}`))}
@@ -94,7 +94,8 @@ export function CompactContent({ occurrence }: BlockContentProps): ReactElement 
 
 /** A lane that is narrower than a word runs the title downward. Chinese can wrap after any character instead. */
 export function NarrowContent({ occurrence, height }: BlockContentProps): ReactElement {
-    if (containsChinese(occurrence.title)) return <CompactContent occurrence={occurrence} height={height} />;
+    if (height < TWO_LINE_HEIGHT || containsChinese(occurrence.title))
+        return <CompactContent occurrence={occurrence} height={height} />;
     return (
         <>
             <CategoryEdge occurrence={occurrence} />
@@ -108,6 +109,7 @@ export function NarrowContent({ occurrence, height }: BlockContentProps): ReactE
 const styles = StyleSheet.create({
     completed: { textDecorationLine: "line-through" },
     detailedText: { paddingTop: 3 },
+    belowCheckbox: { marginRight: SPACING.xs - TOUCH_TARGET },
     detail: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
     smallTitle: { paddingLeft: 2, paddingTop: 1, fontSize: 10, lineHeight: SMALL_LINE_HEIGHT, letterSpacing: -0.1 },
     rotated: {

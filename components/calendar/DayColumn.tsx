@@ -7,6 +7,7 @@ import { Dot } from "@/components/ui/Dot";
 import { useClockValue, useToday } from "@/hooks/useClock";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { SLOT_MIN } from "@/utils/eventDrafts";
 import { getOccurrenceId, getOccurrenceRange, type Occurrence } from "@/utils/events";
 import { getMinuteOfDay, layOutBlocks } from "@/utils/timelineLayout";
@@ -40,6 +41,7 @@ export function DayColumn({ day, occurrences, isOnlyColumn, onOpen, onCreate }: 
     const colors = useColors();
     const { formatDate } = useFormatter();
     const today = useToday();
+    const isCompact = useIsCompact();
     const pressedSlotMin = useRef<number>(undefined);
 
     /** A press from a keyboard or a screen reader has no location, and gets the default time. */
@@ -54,7 +56,7 @@ export function DayColumn({ day, occurrences, isOnlyColumn, onOpen, onCreate }: 
 
     function getLayout(laneCount: number): BlockLayout {
         if (isOnlyColumn) return laneCount <= MAX_DETAILED_LANE_COUNT ? "detailed" : "compact";
-        return laneCount === 1 ? "compact" : "narrow";
+        return laneCount === 1 && !isCompact ? "compact" : "narrow";
     }
 
     return (

@@ -39,13 +39,12 @@ export function DayGrid({
         days.slice(weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK).map(getDayKey),
     );
 
-    // Index keys let a change of period update the cells instead of mounting new ones.
     return (
         <Column>
             <Row aria-hidden>
-                {days.slice(0, DAYS_PER_WEEK).map((day, dayIndex) => (
+                {days.slice(0, DAYS_PER_WEEK).map((day) => (
                     <AppText
-                        key={dayIndex}
+                        key={day.getDay()}
                         variant="footnote"
                         align="center"
                         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
@@ -56,9 +55,9 @@ export function DayGrid({
             </Row>
             {weeks.map((dayKeys, weekIndex) => (
                 <Row key={weekIndex}>
-                    {dayKeys.map((dayKey, dayIndex) => (
+                    {dayKeys.map((dayKey) => (
                         <DayCell
-                            key={dayIndex}
+                            key={dayKey}
                             dayKey={dayKey}
                             categories={categoriesByDay?.[dayKey]}
                             isSelected={dayKey === selectedDayKey}

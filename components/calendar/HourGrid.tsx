@@ -9,7 +9,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { getInitialScrollHour } from "@/utils/calendarViews";
 import { formatHour } from "@/utils/eventDescriptions";
 import { type Occurrence, overlapsRange } from "@/utils/events";
-import { type DateRange, getPeriodRange, listDays } from "@/utils/periods";
+import { type DateRange, getDayKey, getPeriodRange, listDays } from "@/utils/periods";
 
 import { DayColumn } from "./DayColumn";
 import { HOUR_HEIGHT, LABEL_COLUMN_WIDTH } from "./gridMetrics";
@@ -54,11 +54,11 @@ export function HourGrid({ range, occurrences, onOpen, onCreate }: HourGridProps
             <View style={styles.grid}>
                 <HourLines />
                 <View style={styles.columns}>
-                    {days.map((day, dayIndex) => {
+                    {days.map((day) => {
                         const dayRange = getPeriodRange("day", day);
                         return (
                             <DayColumn
-                                key={dayIndex}
+                                key={getDayKey(day)}
                                 day={day}
                                 occurrences={occurrences.filter((occurrence) => overlapsRange(occurrence, dayRange))}
                                 isOnlyColumn={days.length === 1}

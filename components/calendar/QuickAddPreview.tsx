@@ -2,22 +2,19 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CategoryRow } from "@/components/eventEditor/CategoryRow";
 import { FieldError } from "@/components/inputs/Field";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Divider } from "@/components/ui/Divider";
 import { Column, Row } from "@/components/ui/Flex";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { usePreferences } from "@/contexts/preferences";
 import { useToday } from "@/hooks/useClock";
 import { describeTimes } from "@/utils/eventDescriptions";
-import { type CalendarEvent, EVENT_CATEGORIES, type EventCategory, eventSchema } from "@/utils/events";
+import { type CalendarEvent, type EventCategory, eventSchema } from "@/utils/events";
 import { describeRepeat } from "@/utils/repeatDescriptions";
 import { describeIssue } from "@/utils/validationMessages";
-
-import { CategoryBar } from "./CategoryBar";
 
 interface QuickAddPreviewProps {
     draft: CalendarEvent;
@@ -33,9 +30,8 @@ export function QuickAddPreview({ draft, onChangeCategory, onSave }: QuickAddPre
     const { error } = eventSchema.safeParse(draft, { error: (issue) => describeIssue(issue, t, locale) });
     const hasTitle = draft.title !== "";
     return (
-        <Column gap="sm" style={styles.preview}>
+        <Column style={styles.preview}>
             <Row gap="md">
-                <CategoryBar category={draft.category} />
                 <Column grows accessible>
                     <AppText variant="title" color={hasTitle ? "text" : "secondaryText"} numberOfLines={2}>
                         {hasTitle ? draft.title : t("quickAdd.missingTitle")}
@@ -50,17 +46,7 @@ export function QuickAddPreview({ draft, onChangeCategory, onSave }: QuickAddPre
                 </Column>
                 <Button label={t("common.add")} disabled={error !== undefined} onPress={onSave} />
             </Row>
-            <ChipGroup scrolls>
-                {EVENT_CATEGORIES.map((category) => (
-                    <Chip
-                        key={category}
-                        role="radio"
-                        label={t(`events.categories.${category}`)}
-                        isSelected={category === draft.category}
-                        onPress={() => onChangeCategory(category)}
-                    />
-                ))}
-            </ChipGroup>
+            <CategoryRow category={draft.category} onChange={onChangeCategory} />
             <Divider />
         </Column>
     );

@@ -76,7 +76,7 @@ export function TimelineView({
 
 const styles = StyleSheet.create({
     week: { flex: 1, marginLeft: -GUTTER, marginRight: SPACING.xs - GUTTER },
-    day: { flex: 1, marginHorizontal: -SPACING.sm },
-    dayPicker: { marginHorizontal: SPACING.sm, marginBottom: SPACING.sm },
+    day: { flex: 1, marginHorizontal: -SPACING.md },
+    dayPicker: { marginBottom: SPACING.sm },
     columnHeaders: { marginLeft: LABEL_COLUMN_WIDTH, marginBottom: -SPACING.xs },
 });

@@ -1,24 +1,22 @@
 import { BellIcon } from "phosphor-react-native/src/icons/Bell";
 import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
-import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import { VibrateIcon } from "phosphor-react-native/src/icons/Vibrate";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import { CategoryBar } from "@/components/calendar/CategoryBar";
 import { PickerRow } from "@/components/inputs/PickerRow";
 import { SwitchRow } from "@/components/inputs/SwitchRow";
 import { DividedGroup } from "@/components/ui/Divider";
 import { Dot } from "@/components/ui/Dot";
-import { ICON_SIZE } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { describeReminder } from "@/utils/eventDescriptions";
 import { listReminderOptions } from "@/utils/eventDrafts";
-import { EVENT_CATEGORIES, EVENT_PRIORITIES } from "@/utils/events";
+import { EVENT_PRIORITIES } from "@/utils/events";
 
+import { CategoryRow } from "./CategoryRow";
 import { type EditorPartProps, updateFields, useRowValues } from "./eventForm";
 
 export function DetailRows({ form, target }: EditorPartProps): ReactElement {
@@ -28,15 +26,7 @@ export function DetailRows({ form, target }: EditorPartProps): ReactElement {
     const { allDay, category, priority, reminderMin, sound, vibrate } = useRowValues(form);
     return (
         <DividedGroup>
-            <PickerRow
-                icon={TagIcon}
-                label={t("eventEditor.fields.category")}
-                accessory={<CategoryBar category={category} height={ICON_SIZE.sm} />}
-                values={EVENT_CATEGORIES}
-                selectedValue={category}
-                getLabel={(value) => t(`events.categories.${value}`)}
-                onChange={(value) => updateFields(form, { category: value })}
-            />
+            <CategoryRow category={category} onChange={(value) => updateFields(form, { category: value })} />
             <PickerRow
                 icon={FlagIcon}
                 label={t("eventEditor.fields.priority")}
