@@ -1,9 +1,8 @@
 import { casual as monthFirstParser, GB as dayFirstParser, type ParsedResult } from "chrono-node/en";
 import { casual as chineseParser } from "chrono-node/zh/hans";
-import { addHours } from "date-fns/addHours";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
-import { FIXED_OFFSET_DAY, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
+import { FIXED_OFFSET_DAY, getMinuteOfDay, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
 
 export type DatePhrase = ParsedResult;
 
@@ -16,6 +15,9 @@ const CHINESE_REFERENCE_MIN = 2 * 60;
 const PARSING_OPTIONS = { forwardDate: true };
 
 const RELATIVE_START_PATTERN = /\b(?:in|within|after|later|next|now)\b|[后内]/i;
+/** Chrono finds a length of time in "a second interview" and in "$5m budget". */
+const FALSE_POSITIVE_PATTERN = /^(?:an?|the|one) second$|^[\d.]+[ms]$/i;
+const EVENING_MEAL_PATTERN = /\b(?:dinner|drinks)\b|晚[饭餐]/i;
 const MORNING_PATTERN = /\d\s*a\.?m?\b|morning|凌晨|早|上午/i;
 const TWENTY_FOUR_HOUR_PATTERN = /\b(?:0\d|1[3-9]|2[0-3])[:：.点]/;
 /** Chrono's own hours for these words, such as 06:00 and 22:00, do not suit a working day. */
@@ -44,6 +46,7 @@ export function findDatePhrases(text: string, today: Date, regionCode: string | 
         ? chineseParser.parse(text, setMinuteOfDay(today, CHINESE_REFERENCE_MIN), PARSING_OPTIONS)
         : [];
     const candidates = [...englishPhrases, ...chinesePhrases]
+        .filter((phrase) => !FALSE_POSITIVE_PATTERN.test(phrase.text))
         .filter(({ start, end }) => isFourDigitYear(start.date()) && (!end || isFourDigitYear(end.date())))
         .sort((first, second) => second.text.trim().length - first.text.trim().length);
 
@@ -85,15 +88,15 @@ export function hasTime(phrase: DatePhrase): boolean {
     return hasDay(phrase) && DAY_PART_HOURS.some(([pattern]) => pattern.test(phrase.text));
 }
 
-export function getPhraseStart({ start, text }: DatePhrase): Date {
-    const date = start.date();
-    if (!start.isCertain("hour")) {
-        const dayPartHour = DAY_PART_HOURS.find(([pattern]) => pattern.test(text))?.[1] ?? 0;
-        return setMinuteOfDay(date, dayPartHour * 60);
-    }
+/** Returns the time of day of a phrase. Where that leaves the half of the day open, the rest of `entryText` decides. */
+export function getPhraseMinuteOfDay({ start, text }: DatePhrase, entryText: string): number {
+    if (!start.isCertain("hour")) return (DAY_PART_HOURS.find(([pattern]) => pattern.test(text))?.[1] ?? 0) * 60;
+
     const hour = start.get("hour") ?? 0;
     const isExplicit = MORNING_PATTERN.test(text) || TWENTY_FOUR_HOUR_PATTERN.test(text);
-    return !isExplicit && hour >= 1 && hour <= LAST_IMPLIED_AFTERNOON_HOUR ? addHours(date, 12) : date;
+    const lastAfternoonHour = EVENING_MEAL_PATTERN.test(entryText) ? 11 : LAST_IMPLIED_AFTERNOON_HOUR;
+    const impliesAfternoon = !isExplicit && hour >= 1 && hour <= lastAfternoonHour;
+    return getMinuteOfDay(start.date()) + (impliesAfternoon ? HALF_DAY_MIN : 0);
 }
 
 /** Returns the length of a time range, or null for a phrase without an end. "11 to 1" lasts 2 hours, not 14. */

@@ -8,7 +8,7 @@ import {
     type DatePhrase,
     findDatePhrases,
     getPhraseDurationMin,
-    getPhraseStart,
+    getPhraseMinuteOfDay,
     getRelativeOffsetMin,
     hasDay,
     hasTime,
@@ -18,25 +18,14 @@ import {
 import { DAYS_PER_WEEK } from "./epochDays";
 import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
 import { type CalendarEvent, EVENT_DEFAULTS, type EventCategory, type EventTimes } from "./events";
-import { REPEAT_PRESETS } from "./repeatPresets";
-import { buildRecurrenceRule, type RepeatSettings } from "./repeatSettings";
+import { findRepeatPhrase } from "./repeatPhrases";
+import { buildRecurrenceRule } from "./repeatSettings";
 import { alignSeries } from "./seriesEdits";
-import { getMinuteOfDay, setMinuteOfDay } from "./timelineLayout";
+import { setMinuteOfDay } from "./timelineLayout";
 
 /** Longer text cannot leave a valid title, so it is not parsed. */
 const MAX_PARSED_LENGTH = 2 * MAX_TITLE_LENGTH;
 
-/** The weekly pattern leaves "Monday" or "周一" in the text, where it is read as the day. */
-const REPEAT_PATTERNS: [RegExp, RepeatSettings][] = [
-    [/\bevery (?:week|work)day\b|每个?工作日/i, REPEAT_PRESETS.weekdays],
-    [/\bevery day\b|每天/i, REPEAT_PRESETS.daily],
-    [
-        /\bevery (?:week\b|(?=(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b))|每个?(?=(?:周|星期)[一二三四五六日天])|每周/i,
-        REPEAT_PRESETS.weekly,
-    ],
-    [/\bevery month\b|每个?月/i, REPEAT_PRESETS.monthly],
-    [/\bevery year\b|每年/i, REPEAT_PRESETS.yearly],
-];
 /** The first match in the title preselects the category. */
 const CATEGORY_PATTERNS: [RegExp, EventCategory][] = [
     [/\b(?:meeting|call|sync|review|interview)\b|会|面试|评审/i, "meeting"],
@@ -74,13 +63,6 @@ function removePhrases(text: string, phrases: DatePhrase[]): string {
     }, text);
 }
 
-function extractRepeat(text: string): Extraction<RepeatSettings | null> {
-    for (const [pattern, settings] of REPEAT_PATTERNS) {
-        if (pattern.test(text)) return { value: settings, remainingText: text.replace(pattern, " ") };
-    }
-    return { value: null, remainingText: text };
-}
-
 function extractDurationMin(text: string, { now, regionCode }: QuickAddContext): Extraction<number | undefined> {
     const [chineseDuration] = CHINESE_DURATION_PATTERN.exec(text) ?? [];
     // Chrono's Chinese parser only knows "两小时后", so a bare duration is given that suffix.
@@ -99,21 +81,18 @@ function extractDurationMin(text: string, { now, regionCode }: QuickAddContext):
 
 /** Combines a day and a time. A time that has passed today, or on this weekday, means the next one. */
 function resolveStart(
-    timePhrase: DatePhrase,
+    minuteOfDay: number,
     dayPhrase: DatePhrase | undefined,
-    { now, defaultDay, regionCode }: QuickAddContext,
+    { now, defaultDay }: QuickAddContext,
 ): Date {
-    if (isRelativeTime(timePhrase)) return addMinutes(now, getRelativeOffsetMin(timePhrase.text));
-
-    const start = setMinuteOfDay(dayPhrase?.start.date() ?? defaultDay, getMinuteOfDay(getPhraseStart(timePhrase)));
+    const start = setMinuteOfDay(dayPhrase?.start.date() ?? defaultDay, minuteOfDay);
     const hasPassedToday = start < now && start >= startOfDay(now);
     if (!hasPassedToday || dayPhrase?.start.isCertain("day")) return start;
     return addDays(start, dayPhrase ? DAYS_PER_WEEK : 1);
 }
 
 function extractTimes(text: string, durationMin: number | undefined, context: QuickAddContext): Extraction<EventTimes> {
-    // From midnight no time has passed yet, so Chrono leaves that decision to resolveStart.
-    const phrases = findDatePhrases(text, startOfDay(context.now), context.regionCode);
+    const phrases = findDatePhrases(text, context.now, context.regionCode);
     const timePhrase = phrases.find((phrase) => phrase.start.isCertain("hour")) ?? phrases.find(hasTime);
     const dayPhrase =
         timePhrase && (hasDay(timePhrase) || isRelativeTime(timePhrase)) ? timePhrase : phrases.findLast(hasDay);
@@ -122,7 +101,9 @@ function extractTimes(text: string, durationMin: number | undefined, context: Qu
         phrases.filter((phrase) => phrase === timePhrase || phrase === dayPhrase),
     );
     if (timePhrase) {
-        const start = resolveStart(timePhrase, dayPhrase, context);
+        const start = isRelativeTime(timePhrase)
+            ? addMinutes(context.now, getRelativeOffsetMin(timePhrase.text))
+            : resolveStart(getPhraseMinuteOfDay(timePhrase, text), dayPhrase, context);
         return { value: createTimedTimes(start, getPhraseDurationMin(timePhrase) ?? durationMin), remainingText };
     }
     const firstDay = dayPhrase?.start.date() ?? context.defaultDay;
@@ -138,11 +119,12 @@ export function parseQuickAdd(text: string, context: QuickAddContext): CalendarE
     if (text.length > MAX_PARSED_LENGTH)
         return { ...createEventDraft(createAllDayTimes(defaultDay, defaultDay), timeZone), title: text };
 
-    const repeat = extractRepeat(text.replace(/[０-９]/g, (digit) => digit.normalize("NFKC")).replace(/\s+/g, " "));
-    const duration = extractDurationMin(repeat.remainingText, context);
+    const normalizedText = text.replace(/[０-９]/g, (digit) => digit.normalize("NFKC")).replace(/\s+/g, " ");
+    const repeat = findRepeatPhrase(normalizedText);
+    const duration = extractDurationMin(repeat ? normalizedText.replace(repeat.text, " ") : normalizedText, context);
     const times = extractTimes(duration.remainingText, duration.value, context);
     const title = times.remainingText.replace(/ +/g, " ").replace(OUTER_PUNCTUATION_PATTERN, "");
     const category = CATEGORY_PATTERNS.find(([pattern]) => pattern.test(title))?.[1] ?? EVENT_DEFAULTS.category;
     const event = { ...createEventDraft(times.value, timeZone), title, category };
-    return repeat.value ? alignSeries({ ...event, recurrenceRule: buildRecurrenceRule(repeat.value, event) }) : event;
+    return repeat ? alignSeries({ ...event, recurrenceRule: buildRecurrenceRule(repeat.settings, event) }) : event;
 }

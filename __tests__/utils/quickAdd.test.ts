@@ -32,6 +32,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
         ["Release 10pm-1am", "Release", "03-12 22:00", "03-13 01:00"],
         ["Call in 20 minutes", "Call", "03-12 10:10", "03-12 11:10"],
         ["Run tomorrow morning", "Run", "03-13 09:00", "03-13 10:00"],
+        ["Dinner tomorrow at 7", "Dinner", "03-13 19:00", "03-13 20:00"],
         ["Dinner tonight", "Dinner", "03-12 19:00", "03-12 20:00"],
         ["Morning run tomorrow 7am", "Morning run", "03-13 07:00", "03-13 08:00"],
         ["明天下午3点 周会", "周会", "03-13 15:00", "03-13 16:00"],
@@ -51,6 +52,8 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
         ["Offsite 15 March to 17 March", "Offsite", "03-15", "03-17"],
         ["Check in tomorrow", "Check in", "03-13", "03-13"],
         ["Buy sun cream tomorrow", "Buy sun cream", "03-13", "03-13"],
+        ["$5m budget tomorrow", "$5m budget", "03-13", "03-13"],
+        ["Book a second interview Monday", "Book a second interview", "03-15", "03-15"],
         ["Read 10 pages", "Read 10 pages", "03-12", "03-12"],
         ["明天 交报告", "交报告", "03-13", "03-13"],
         ["3月15号到3月17号 出差", "出差", "03-15", "03-17"],
@@ -96,6 +99,10 @@ test.each([
     ["Sync every Monday 10am", "FREQ=WEEKLY;BYDAY=MO", "2027-03-15T10:00:00.000Z"],
     ["Sync every weekday 9am", "FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR", "2027-03-15T09:00:00.000Z"],
     ["每周一上午10点 Sync", "FREQ=WEEKLY;BYDAY=MO", "2027-03-15T10:00:00.000Z"],
+    ["Sync every Wed and Friday 9am", "FREQ=WEEKLY;BYDAY=WE,FR", "2027-03-17T09:00:00.000Z"],
+    ["Sync every 2 weeks at 3", "FREQ=WEEKLY;INTERVAL=2;BYDAY=FR", "2027-03-12T15:00:00.000Z"],
+    ["每周一、三 10:00 Sync", "FREQ=WEEKLY;BYDAY=MO,WE", "2027-03-15T10:00:00.000Z"],
+    ["每周一三点 Sync", "FREQ=WEEKLY;BYDAY=MO", "2027-03-15T15:00:00.000Z"],
     ["每天下午3点 Sync", "FREQ=DAILY", "2027-03-12T15:00:00.000Z"],
 ])("%j repeats", (text, recurrenceRule, start) => {
     expect(parseText(text)).toMatchObject({ title: "Sync", recurrenceRule, start });
