@@ -13,7 +13,11 @@ const UNTRANSPILED_PACKAGES = [
     "phosphor-react-native",
     "nanoid",
 ];
-const PATH_ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
+const MODULE_ALIASES = {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Jest 29 misreads the wildcard exports of chrono-node, which Node and Metro resolve.
+    "^chrono-node/(.*)$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1",
+};
 const SETUP_FILES = ["<rootDir>/test/setupHermes.ts", "<rootDir>/test/setupProperties.ts"];
 
 /** Screens and adapters behave differently on each platform, so their tests run on both presets. */
@@ -26,7 +30,7 @@ function createPlatformProject(platform) {
         testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
         resolver: "react-native-worklets/jest/resolver.js",
         moduleNameMapper: {
-            ...PATH_ALIAS,
+            ...MODULE_ALIASES,
             // Metro bundles the source as well; the worklets of the CommonJS build capture whole modules.
             "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
             // Takes precedence over the preset, which copies the types-only path of tsconfig.json.
@@ -47,7 +51,7 @@ module.exports = {
             testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
             testPathIgnorePatterns: ["/__tests__/api/adapters/"],
             testEnvironment: "<rootDir>/test/environment.js",
-            moduleNameMapper: PATH_ALIAS,
+            moduleNameMapper: MODULE_ALIASES,
             transform: iosPreset.transform,
             setupFilesAfterEnv: SETUP_FILES,
         },
