@@ -202,8 +202,8 @@ describe("history and analysis", () => {
 
         await pressButton("Analysis");
 
-        expect(screen.getByLabelText("Completion rate, 75%")).toBeOnTheScreen();
-        expect(screen.getByLabelText("Distractions per session, 1.5")).toBeOnTheScreen();
+        expect(screen.getByLabelText("Completion rate, 75%, 3 of 4")).toBeOnTheScreen();
+        expect(screen.getByLabelText("Distractions per session, 1.5, 6 in total")).toBeOnTheScreen();
     });
 
     test("the analysis says why it names no time of day", async () => {

@@ -39,7 +39,7 @@ export function ShoulderShrug(): ReactElement {
                 <Path d="M122 153L145 160" stroke={shirt} strokeWidth={32} />
             </Layer>
             <Layer translateY={[18.5, 0]}>
-                <Path d="M57.6 147.2L53 200M142.4 147.2L147 200" stroke={shirt} strokeWidth={32} />
+                <Path d="M56 147.5L50 200M144 147.5L150 200" stroke={shirt} strokeWidth={32} />
                 <Arrow path="M48 116V88M40 96L48 87L56 96M152 116V88M144 96L152 87L160 96" />
             </Layer>
             <Layer>
