@@ -1,5 +1,6 @@
 import { DAY_MS } from "@/constants/time";
 
+import { DAYS_PER_WEEK } from "./epochDays";
 import {
     type EventSummary,
     type EventTimes,
@@ -15,9 +16,6 @@ import { type DateRange, getDayKey, parseDayKey } from "./periods";
 import { parseRule, type RecurrenceRule } from "./recurrenceRule";
 import { listSeriesStarts } from "./series";
 import { toInstant } from "./timeZones";
-
-/** 52 weeks for a weekly rule. For longer periods, a week less, since "the second Friday" can recur six days early. */
-const YEAR_LENGTH_DAYS: Partial<Record<RecurrenceRule["FREQ"], number>> = { WEEKLY: 364, MONTHLY: 357, YEARLY: 357 };
 
 /** The event times that the rule of `series` generates in some range, and the statuses that apply to them. */
 export interface SeriesExpansion {
@@ -112,10 +110,16 @@ export function hasOccurrenceKey(event: RepeatableEvent, occurrenceKey: string):
     return listSeriesStarts(event, { start, end: start + 1 }).length > 0;
 }
 
+function getYearLengthDays({ FREQ, BYDAY }: RecurrenceRule): number {
+    // "The second Friday" can recur up to six days before its anniversary.
+    if (BYDAY && (FREQ === "MONTHLY" || FREQ === "YEARLY")) return 51 * DAYS_PER_WEEK;
+    return BYDAY || FREQ === "WEEKLY" ? 52 * DAYS_PER_WEEK : 365;
+}
+
 /** Returns how often `event` occurs in the year from its start. */
 export function countOccurrencesPerYear(event: RepeatableEvent): number {
     if (!isSeries(event)) return 1;
-    const dayCount = YEAR_LENGTH_DAYS[parseRule(event.recurrenceRule).FREQ] ?? 365;
+    const dayCount = getYearLengthDays(parseRule(event.recurrenceRule));
     const end = toInstant(getStartWallTime(event) + dayCount * DAY_MS, getSeriesZone(event));
     return listSeriesStarts(event, { start: Date.parse(event.start), end }).length;
 }

@@ -74,7 +74,7 @@ export async function selectOccurrence(db: Executor, reference: OccurrenceRefere
 }
 
 /** Returns the first open occurrence that starts at or after `now`. */
-export async function selectNextOccurrence(db: Executor, now: Date): Promise<Occurrence | null> {
+async function selectNextOccurrence(db: Executor, now: Date): Promise<Occurrence | null> {
     const seriesList = await selectSeriesSummaries(db, matchUnfinishedSeries(now));
     for (const { start, end } of listSearchRanges(now.getTime())) {
         const occurrences = await selectWithSeries(db, seriesList, { start: new Date(start), end: new Date(end) });
