@@ -48,13 +48,15 @@ export function calculateTaskCompletion(occurrences: CountedOccurrence[], range:
  * start.
  */
 export function calculateWorkLifeBalance(occurrences: CountedOccurrence[], range: DateRange): WorkLifeBalance {
+    const [rangeStart, rangeEnd] = [range.start.toISOString(), range.end.toISOString()];
     const rangeEndMs = range.end.getTime();
     const countedUntilMs = { work: range.start.getTime(), life: range.start.getTime() };
     const minutesBySide = { work: 0, life: 0 };
     const minutesByCategory = { meeting: 0, project: 0, personal: 0, learning: 0, break: 0 };
 
     for (const { allDay, start, end, category } of occurrences) {
-        if (allDay) continue;
+        // Comparing text skips the occurrences of other periods without parsing them.
+        if (allDay || end <= rangeStart || start >= rangeEnd) continue;
         const side = CATEGORY_SIDES[category];
         const startMs = Math.max(Date.parse(start), countedUntilMs[side]);
         const endMs = Math.min(Date.parse(end), rangeEndMs);

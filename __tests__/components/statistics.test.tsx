@@ -76,6 +76,15 @@ describe("bar chart", () => {
         expect(getFocusChart()).toHaveAccessibilityValue({ text: "Mon, Mar 8 · 0 min" });
     });
 
+    test("another week starts on its tallest bar, whatever was tapped before", async () => {
+        await renderStatistics();
+        fireEvent(getFocusChart(), "responderRelease", { nativeEvent: { locationX: 1 } });
+
+        await pressButton("Previous week");
+
+        expect(getFocusChart()).toHaveAccessibilityValue({ text: "Wed, Mar 3 · 20 min" });
+    });
+
     test("a screen reader steps through the bars", async () => {
         await renderStatistics();
 

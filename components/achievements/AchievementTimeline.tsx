@@ -41,6 +41,7 @@ export function AchievementTimeline({
             <ChipFilter
                 values={ACHIEVEMENT_TAGS}
                 selectedValue={tag}
+                allLabel={t("achievements.allTags")}
                 getLabel={(value) => t(`achievements.tags.${value}`)}
                 onChange={onTagChange}
             />

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Flex";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/useFormatter";
 
@@ -12,7 +13,7 @@ import { ColumnBars } from "./ColumnBars";
 const MIN_LABELLED_COLUMN_WIDTH = 32;
 const LABEL_WIDTH = 64;
 const LABEL_HEIGHT = 24;
-const MAX_LABEL_SCALE = 1.25;
+const LABEL_PROPS = { variant: "footnote", maxFontSizeMultiplier: 1.25 } as const;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface ColumnChartProps<Bar> {
@@ -20,7 +21,8 @@ interface ColumnChartProps<Bar> {
     color: string;
     /** The height of the tallest bar. */
     height: number;
-    initialIndex: number;
+    selectedIndex: number;
+    onSelect: (index: number) => void;
     /** What a screen reader says before the selected bar. */
     summary: string;
     describeBar: (bar: Bar) => string;
@@ -34,20 +36,20 @@ export function ColumnChart<Bar extends { value: number; axisLabel: string | und
     bars,
     color,
     height,
-    initialIndex,
+    selectedIndex,
+    onSelect,
     summary,
     describeBar,
 }: ColumnChartProps<Bar>): ReactElement | null {
     const { formatNumber } = useFormatter();
     const columnWidth = (useSafeAreaFrame().width - 2 * GUTTER) / bars.length;
-    const [selectedIndex, setSelectedIndex] = useState(initialIndex);
     const selectedBar = bars[selectedIndex];
     if (!selectedBar) return null;
 
     const values = bars.map(({ value }) => value);
     const maxValue = Math.max(1, ...values);
     const description = describeBar(selectedBar);
-    const selectIndex = (index: number): void => setSelectedIndex(Math.min(bars.length - 1, Math.max(0, index)));
+    const selectIndex = (index: number): void => onSelect(Math.min(bars.length - 1, Math.max(0, index)));
     const getLabelLeft = (index: number): number => (index + 0.5) * columnWidth - LABEL_WIDTH / 2;
     const hasWideColumns = columnWidth >= MIN_LABELLED_COLUMN_WIDTH;
     const valuePosition = {
@@ -59,6 +61,7 @@ export function ColumnChart<Bar extends { value: number; axisLabel: string | und
         <View
             accessible
             role="slider"
+            tabIndex={0}
             aria-label={summary}
             aria-valuemin={0}
             aria-valuemax={bars.length - 1}
@@ -79,20 +82,26 @@ export function ColumnChart<Bar extends { value: number; axisLabel: string | und
                     columnWidth={columnWidth}
                     height={height}
                 />
-                <AppText
-                    variant="footnote"
-                    color="text"
-                    maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                    style={hasWideColumns ? [styles.label, valuePosition] : styles.description}>
-                    {hasWideColumns ? formatNumber(selectedBar.value, 0) : description}
-                </AppText>
+                {hasWideColumns ? (
+                    <AppText {...LABEL_PROPS} color="text" style={[styles.label, valuePosition]}>
+                        {formatNumber(selectedBar.value, 0)}
+                    </AppText>
+                ) : (
+                    // The spacers keep the text above its bar and inside the chart.
+                    <Row style={styles.description}>
+                        <View style={{ flexGrow: selectedIndex }} />
+                        <AppText {...LABEL_PROPS} color="text">
+                            {description}
+                        </AppText>
+                        <View style={{ flexGrow: bars.length - 1 - selectedIndex }} />
+                    </Row>
+                )}
                 {bars.map(
                     ({ axisLabel }, index) =>
                         axisLabel !== undefined && (
                             <AppText
                                 key={index}
-                                variant="footnote"
-                                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                                {...LABEL_PROPS}
                                 style={[styles.label, { left: getLabelLeft(index), bottom: 0 }]}>
                                 {axisLabel}
                             </AppText>
@@ -107,5 +116,5 @@ const styles = StyleSheet.create({
     // locationX is relative to the touched view, so no descendant may receive the touch.
     content: { paddingVertical: LABEL_HEIGHT, pointerEvents: "none" },
     label: { position: "absolute", width: LABEL_WIDTH, textAlign: "center" },
-    description: { position: "absolute", top: 0, right: 0 },
+    description: { position: "absolute", top: 0, left: 0, right: 0 },
 });

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ColumnChart } from "@/components/charts/ColumnChart";
 import { useToday } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
+import type { DateRange } from "@/utils/periods";
 import type { Statistics } from "@/utils/statistics";
 
 const HOURS_PER_AXIS_LABEL = 6;
@@ -26,6 +27,7 @@ export function PeriodChart({
 }: PeriodChartProps): ReactElement {
     const { formatDate, formatTime } = useFormatter();
     const today = useToday();
+    const [tappedBucket, setTappedBucket] = useState<DateRange>();
 
     function getAxisLabel(start: Date): string | undefined {
         switch (period) {
@@ -49,13 +51,19 @@ export function PeriodChart({
         value: bucketValues[index] ?? 0,
         axisLabel: getAxisLabel(start),
     }));
-    const todayIndex = bars.findIndex(({ start, value }) => value > 0 && start.getTime() === today.getTime());
-    const tallestIndex = bucketValues.indexOf(Math.max(...bucketValues));
+
+    /** Prefers the tapped bar, then today's unless it is empty, then the tallest. */
+    function getSelectedIndex(): number {
+        if (tappedBucket && buckets.includes(tappedBucket)) return buckets.indexOf(tappedBucket);
+        const todayIndex = bars.findIndex(({ start, value }) => value > 0 && start.getTime() === today.getTime());
+        return todayIndex === -1 ? bucketValues.indexOf(Math.max(...bucketValues)) : todayIndex;
+    }
+
     return (
         <ColumnChart
-            key={`${period} ${range.start.toISOString()}`}
             bars={bars}
-            initialIndex={todayIndex === -1 ? tallestIndex : todayIndex}
+            selectedIndex={getSelectedIndex()}
+            onSelect={(index) => setTappedBucket(buckets[index])}
             describeBar={describeBar}
             {...chartProps}
         />

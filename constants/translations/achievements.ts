@@ -8,6 +8,7 @@ export const achievements = defineMessages({
         editTitle: "Edit achievement",
         deleted: "Achievement deleted",
         fields: { title: "Title", date: "Date", tags: "Tags", detail: "Detail" },
+        allTags: "All tags",
         detailPlaceholder: "What did you do, and what came of it?",
         tags: {
             skillImprovement: "Skill improvement",
@@ -66,6 +67,7 @@ export const achievements = defineMessages({
         editTitle: "编辑成就",
         deleted: "成就已删除",
         fields: { title: "标题", date: "日期", tags: "标签", detail: "详情" },
+        allTags: "全部标签",
         detailPlaceholder: "你做了什么，带来了什么结果？",
         tags: {
             skillImprovement: "技能提升",
