@@ -11,6 +11,7 @@ import { SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { TimelineEntry } from "@/utils/achievements";
+import { createExcerpt } from "@/utils/excerpt";
 import { parseDayKey } from "@/utils/periods";
 
 import { MilestoneLabel } from "./MilestoneLabel";
@@ -33,7 +34,7 @@ export function AchievementCard({
     const { formatDate } = useFormatter();
     const { title, tags } = achievement;
     const date = parseDayKey(achievement.date);
-    const detail = achievement.detail.trim();
+    const detail = createExcerpt(achievement.detail.trim());
     return (
         <Touchable onPress={onPress}>
             <Row gap="md" align="flex-start">

@@ -1,15 +1,13 @@
 import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { ChipFilter } from "@/components/ui/ChipFilter";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
 import { CardGap, List } from "@/components/ui/List";
+import { ListSection } from "@/components/ui/ListSection";
 import { QueryView } from "@/components/ui/QueryView";
-import { SPACING } from "@/constants/layout";
 import { useTimelineEntries } from "@/hooks/useAchievements";
 import { useFormatter } from "@/hooks/useFormatter";
 import { type Achievement, ACHIEVEMENT_TAGS, type AchievementTag, startsMonth } from "@/utils/achievements";
@@ -66,21 +64,18 @@ export function AchievementTimeline({
                     ListEmptyComponent={emptyState}
                     ItemSeparatorComponent={CardGap}
                     renderItem={({ item, index }) => (
-                        <View>
+                        <Column gap="sm">
                             {startsMonth(item, entries[index - 1]) && (
-                                <AppText variant="section" role="heading" style={styles.month}>
-                                    {formatDate(parseDayKey(item.achievement.date), "monthYear")}
-                                </AppText>
+                                <ListSection
+                                    isFirst={false}
+                                    title={formatDate(parseDayKey(item.achievement.date), "monthYear")}
+                                />
                             )}
                             <AchievementCard {...item} onPress={() => onEdit(item.achievement)} />
-                        </View>
+                        </Column>
                     )}
                 />
             )}
         </QueryView>
     );
 }
-
-const styles = StyleSheet.create({
-    month: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },
-});

@@ -23,7 +23,7 @@ defineScenes("achievements", async (app, captureScene) => {
     await app.getControl("radio", t("achievements.tags.skillImprovement")).click();
     await captureScene("achievements-no-matches");
 
-    await app.getControl("radio", t("common.all")).click();
+    await app.getControl("radio", t("achievements.allTags")).click();
     await app.pressButton(/Moved every regional report/);
     await app.pressButton(t("common.delete"));
     await app.loadSampleData();
