@@ -15,6 +15,9 @@ import { MeetingCostMetric } from "./MeetingCostMetric";
 import type { MetricProps } from "./MetricSection";
 import { SeriesMetric } from "./SeriesMetric";
 
+/** At FlashList's default of 250, nearly every chart is mounted. */
+const DRAW_DISTANCE = 50;
+
 function MetricItem({ metric, ...metricProps }: MetricProps & { metric: Metric }): ReactElement {
     const { t } = useTranslation();
     switch (metric) {
@@ -49,6 +52,7 @@ export const MetricList = memo(function MetricList({ statistics }: { statistics:
     return (
         <List
             data={METRICS}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={(metric) => metric}
             getItemType={(metric) => metric}
             renderItem={({ item }) => (

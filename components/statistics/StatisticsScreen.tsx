@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,6 +16,8 @@ export function StatisticsScreen(): ReactElement {
     const [period, setPeriod] = useState<Period>("week");
     const [offset, setOffset] = useState(0);
     const statisticsQuery = useStatistics(period, offset);
+    // The controls respond before the charts render, also when the period is cached.
+    const statistics = useDeferredValue(statisticsQuery.data);
 
     function selectPeriod(selectedPeriod: Period): void {
         setPeriod(selectedPeriod);
@@ -33,7 +35,7 @@ export function StatisticsScreen(): ReactElement {
                 />
                 <PeriodStepper period={period} offset={offset} onChange={setOffset} />
             </View>
-            <QueryView query={statisticsQuery}>{(statistics) => <MetricList statistics={statistics} />}</QueryView>
+            <QueryView query={statisticsQuery}>{() => statistics && <MetricList statistics={statistics} />}</QueryView>
         </Screen>
     );
 }
