@@ -30,7 +30,9 @@ describe("timeline", () => {
 
         const headings = screen.getAllByRole("heading", { name: /\d{4}$/ });
 
-        expect(headings.map(({ props }) => props.children)).toEqual(["March 2027", "December 2026"]);
+        expect(headings).toHaveLength(2);
+        expect(headings[0]).toHaveTextContent("March 2027");
+        expect(headings[1]).toHaveTextContent("December 2026");
     });
 
     test("the header counts down to the next milestone", async () => {
