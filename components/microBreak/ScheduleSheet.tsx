@@ -8,9 +8,8 @@ import { DateTimeRow } from "@/components/inputs/DateTimeRow";
 import { Field } from "@/components/inputs/Field";
 import { FormSheet } from "@/components/inputs/FormSheet";
 import { NumberField } from "@/components/inputs/NumberField";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { DividedGroup } from "@/components/ui/Divider";
+import { MultiSelectChips } from "@/components/ui/MultiSelectChips";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useUpdateBreakSettings } from "@/hooks/useMicroBreaks";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
@@ -48,24 +47,14 @@ function WeekdayField({ control }: FieldProps): ReactElement {
     const { t } = useTranslation();
     const { formatDate } = useFormatter();
     const { field, fieldState } = useController({ control, name: "weekdays" });
-
-    function toggleWeekday(weekday: number): void {
-        field.onChange(ISO_WEEKDAYS.filter((day) => field.value.includes(day) !== (day === weekday)));
-    }
-
     return (
         <Field label={t("microBreak.schedule.weekdays")} error={fieldState.error?.message}>
-            <ChipGroup>
-                {ISO_WEEKDAYS.map((weekday) => (
-                    <Chip
-                        key={weekday}
-                        role="checkbox"
-                        label={formatDate(getWeekdayDate(weekday), "weekday")}
-                        isSelected={field.value.includes(weekday)}
-                        onPress={() => toggleWeekday(weekday)}
-                    />
-                ))}
-            </ChipGroup>
+            <MultiSelectChips
+                values={ISO_WEEKDAYS}
+                selectedValues={field.value}
+                getLabel={(weekday) => formatDate(getWeekdayDate(weekday), "weekday")}
+                onChange={field.onChange}
+            />
         </Field>
     );
 }
