@@ -41,12 +41,6 @@ export function getNextMilestone(achievementCount: number): Milestone | undefine
     return MILESTONES.find((milestone) => milestone > achievementCount);
 }
 
-/** Adds or removes `toggledTag`. The result is in the order of ACHIEVEMENT_TAGS. */
-export function toggleTag(tags: AchievementTag[], toggledTag: AchievementTag): AchievementTag[] {
-    if (tags.includes(toggledTag)) return tags.filter((tag) => tag !== toggledTag);
-    return ACHIEVEMENT_TAGS.filter((tag) => tag === toggledTag || tags.includes(tag));
-}
-
 export function startsMonth(entry: TimelineEntry, precedingEntry: TimelineEntry | undefined): boolean {
     const getMonthKey = ({ achievement }: TimelineEntry): string =>
         getPeriodKey("month", parseDayKey(achievement.date));

@@ -7,12 +7,11 @@ import { DateTimeRow } from "@/components/inputs/DateTimeRow";
 import { Field } from "@/components/inputs/Field";
 import { FormSheet } from "@/components/inputs/FormSheet";
 import { TextField } from "@/components/inputs/TextField";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { DeleteButton } from "@/components/ui/DeleteButton";
+import { MultiSelectChips } from "@/components/ui/MultiSelectChips";
 import { useDeleteAchievement, useSaveAchievement } from "@/hooks/useAchievements";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { type Achievement, ACHIEVEMENT_TAGS, achievementSchema, toggleTag } from "@/utils/achievements";
+import { type Achievement, ACHIEVEMENT_TAGS, achievementSchema } from "@/utils/achievements";
 import { getDayKey, parseDayKey } from "@/utils/periods";
 
 interface AchievementSheetProps {
@@ -52,17 +51,12 @@ export function AchievementSheet({ achievement, onSaved, onClose }: AchievementS
                 onChange={(value) => date.field.onChange(getDayKey(value))}
             />
             <Field label={t("achievements.fields.tags")}>
-                <ChipGroup>
-                    {ACHIEVEMENT_TAGS.map((tag) => (
-                        <Chip
-                            key={tag}
-                            role="checkbox"
-                            label={t(`achievements.tags.${tag}`)}
-                            isSelected={tags.field.value.includes(tag)}
-                            onPress={() => tags.field.onChange(toggleTag(tags.field.value, tag))}
-                        />
-                    ))}
-                </ChipGroup>
+                <MultiSelectChips
+                    values={ACHIEVEMENT_TAGS}
+                    selectedValues={tags.field.value}
+                    getLabel={(tag) => t(`achievements.tags.${tag}`)}
+                    onChange={tags.field.onChange}
+                />
             </Field>
             <TextField
                 multiline
