@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Dot } from "@/components/ui/Dot";
 import { Column, Row } from "@/components/ui/Flex";
 import { TaskTitle } from "@/components/ui/TaskTitle";
+import { TimeColumn } from "@/components/ui/TimeColumn";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
@@ -16,9 +17,6 @@ import { getOccurrenceRange, type Occurrence } from "@/utils/events";
 
 import { CategoryBar } from "./CategoryBar";
 import { EventCheckbox } from "./EventCheckbox";
-
-const TIME_COLUMN_WIDTH = { twentyFourHour: 46, twelveHour: 66 };
-const MAX_TIME_SCALE = 1.4;
 
 interface EventCardProps {
     occurrence: Occurrence;
@@ -31,22 +29,13 @@ export function EventCard({ occurrence, day, onPress }: EventCardProps): ReactEl
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
-    const { fontScale } = useWindowDimensions();
     const { title, category, priority, completed } = occurrence;
     const { start } = getOccurrenceRange(occurrence);
     const startText = describeStart(occurrence, day ?? start, t, formatter);
-    const clockStyle = formatter.formatTime(start).length > "00:00".length ? "twelveHour" : "twentyFourHour";
-    const timeColumnWidth = TIME_COLUMN_WIDTH[clockStyle] * Math.min(fontScale, MAX_TIME_SCALE);
 
     return (
         <Row gap="sm">
-            <AppText
-                aria-hidden
-                variant="caption"
-                maxFontSizeMultiplier={MAX_TIME_SCALE}
-                style={{ width: timeColumnWidth }}>
-                {startText}
-            </AppText>
+            <TimeColumn>{startText}</TimeColumn>
             <Card style={styles.card}>
                 <Touchable
                     aria-label={describeOccurrence(occurrence, startText, t)}
