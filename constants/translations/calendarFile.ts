@@ -125,7 +125,7 @@ export const calendarFile = defineMessages({
             confirm_other: "导入 {{total}} 个日程",
             update: "更新日历",
             empty: "没有可导入的日程",
-            emptyHint: "请确认导出 {{fileName}} 时选对了日历和日期范围。",
+            emptyHint: "请检查 {{fileName}} 导出的日历和日期。",
         },
         skipped: {
             title: "将跳过",
