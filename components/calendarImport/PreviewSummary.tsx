@@ -2,13 +2,11 @@ import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClock
 import { CalendarPlusIcon } from "phosphor-react-native/src/icons/CalendarPlus";
 import { CalendarXIcon } from "phosphor-react-native/src/icons/CalendarX";
 import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
-import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CalendarPreview } from "@/api/calendarFile";
-import { CategoryBar } from "@/components/calendar/CategoryBar";
-import { PickerRow } from "@/components/inputs/PickerRow";
+import { CategoryRow } from "@/components/eventEditor/CategoryRow";
 import { DividedGroup } from "@/components/ui/Divider";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
@@ -17,7 +15,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFormatter } from "@/hooks/useFormatter";
-import { EVENT_CATEGORIES, type EventCategory } from "@/utils/events";
+import type { EventCategory } from "@/utils/events";
 
 export interface PreviewSummaryProps {
     preview: CalendarPreview;
@@ -64,17 +62,7 @@ export function PreviewSummary({ preview, category, onCategoryChange }: PreviewS
                             value={formatNumber(seriesCount)}
                         />
                     )}
-                    {needsCategory && (
-                        <PickerRow
-                            icon={TagIcon}
-                            label={t("calendarFile.preview.category")}
-                            accessory={<CategoryBar category={category} height={16} />}
-                            values={EVENT_CATEGORIES}
-                            selectedValue={category}
-                            getLabel={(value) => t(`events.categories.${value}`)}
-                            onChange={onCategoryChange}
-                        />
-                    )}
+                    {needsCategory && <CategoryRow category={category} onChange={onCategoryChange} />}
                 </DividedGroup>
             )}
             {skipped.length > 0 && (

@@ -40,7 +40,6 @@ export const calendarFile = defineMessages({
             series: "Repeating",
             existing: "Already in your calendar",
             existingCaption: "Updated, with your ticks, categories and priorities kept",
-            category: "Category",
             confirm_one: "Import {{total}} event",
             confirm_other: "Import {{total}} events",
             update: "Update calendar",
@@ -69,7 +68,7 @@ export const calendarFile = defineMessages({
             tooLarge:
                 "{{fileName}} is over the {{limit}} MB limit. Export a shorter date range or one calendar at a time.",
             unboundedRule:
-                "“{{eventTitle}}” in {{fileName}} repeats more than 24 times a day and never ends. Remove it or give it an end, then export again.",
+                "“{{eventTitle}}” in {{fileName}} repeats too many times a day and never ends. Remove it or give it an end, then export again.",
             unreadable: "Couldn’t read that file. Save the .ics file to this phone, then try again.",
         },
         cancelled: "Import cancelled. Nothing was changed.",
@@ -121,7 +120,6 @@ export const calendarFile = defineMessages({
             series: "重复日程",
             existing: "日历中已有",
             existingCaption: "将会更新，并保留完成状态、类别和优先级",
-            category: "类别",
             confirm_other: "导入 {{total}} 个日程",
             update: "更新日历",
             empty: "没有可导入的日程",
@@ -147,7 +145,7 @@ export const calendarFile = defineMessages({
             notCalendar: "{{fileName}} 不是日历文件。请选择 .ics 文件；如果它在 .zip 压缩包里，请先解压。",
             tooLarge: "{{fileName}} 超过了 {{limit}} MB 的上限。请缩短导出的日期范围，或每次只导出一个日历。",
             unboundedRule:
-                "{{fileName}} 中的“{{eventTitle}}”每天重复超过 24 次且永不结束。请删除它或设置结束时间，然后重新导出。",
+                "{{fileName}} 中的“{{eventTitle}}”每天重复次数过多且永不结束。请删除它或设置结束时间，然后重新导出。",
             unreadable: "无法读取该文件。请先把 .ics 文件保存到这部手机，然后重试。",
         },
         cancelled: "已取消导入，数据没有改动。",

@@ -7,7 +7,7 @@ import { parseContentLine, type Property } from "./contentLines";
 // components here, and ical.js parses only the lines that are asked for.
 
 const BOUNDARY_PATTERN = /[\r\n](BEGIN|END):(VCALENDAR|VEVENT|VTODO|VJOURNAL|VFREEBUSY|VTIMEZONE)[ \t]*(?![^\r\n])/gi;
-const OVERRIDE_PATTERN = /[\r\n]RECURRENCE-ID[;:]/i;
+const OVERRIDE_PATTERN = /[\r\n]RECURRENCE-ID(;|: ?\d)/i;
 const FOLD_PATTERN = /\n[ \t]/g;
 /** A line that does not start with a property name stays with the one before it: some programs leave newlines raw. */
 const LINE_BREAK_PATTERN = /\n(?=[a-z][\w-]*(?:;|:(?!\/\/)))/i;

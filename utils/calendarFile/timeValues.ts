@@ -10,7 +10,8 @@ import { ComponentError } from "./errors";
 
 /** Also accepts the ISO 8601 separators and the missing seconds that scripts write. */
 const TIME_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?(Z?)$/;
-const DURATION_PATTERN = /^[+-]?P(?=.*\d)(\d{1,5}W)?(\d{1,6}D)?(T(\d{1,7}H)?(\d{1,9}M)?)?(\d{1,12}S)?$/;
+/** Also accepts a missing or misplaced "T". A duration has no months, so "P15M" can only mean minutes. */
+const DURATION_PATTERN = /^[+-]?P(T?(\d{1,5}[WD]|\d{1,9}[HMS])){1,5}T?$/;
 /** One year inside the range of `eventSchema`, so that no zone offset moves a time out of it. */
 const MIN_YEAR = 1601;
 const MAX_YEAR = 2198;

@@ -55,6 +55,8 @@ describe("alarms", () => {
     test.each([
         ["TRIGGER:-PT15M", 15],
         ["TRIGGER:-P0DT1H30M0S", 90],
+        ["TRIGGER:-P15M", 15],
+        ["TRIGGER:-PT1D", 1440],
         ["TRIGGER:PT0S", 0],
         ["TRIGGER:PT5M", 0],
         ["TRIGGER:-P8W", 40_320],

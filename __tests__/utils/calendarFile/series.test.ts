@@ -60,6 +60,7 @@ test.each([
 test.each([
     ["after its series", [SERIES, MOVED_OCCURRENCE]],
     ["before its series", [MOVED_OCCURRENCE, SERIES]],
+    ["before a series with an empty RECURRENCE-ID", [MOVED_OCCURRENCE, buildVevent(WEEKLY_RULE, "RECURRENCE-ID:")]],
     ["that is also an EXDATE", [buildVevent(WEEKLY_RULE, "EXDATE:20270308T090000Z"), MOVED_OCCURRENCE]],
 ])("an override %s moves the occurrence", (_position, components) => {
     expect(listStarts(...components)).toEqual(["03-01T09:00", "03-09T09:00", "03-15T09:00"]);
