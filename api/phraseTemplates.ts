@@ -1,14 +1,33 @@
-import { desc, eq } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
 
-import { listBuiltInPhrases, type Phrase, type PhraseTemplate, phraseTemplateSchema } from "@/utils/phrases";
+import {
+    listBuiltInPhrases,
+    type Phrase,
+    type PhraseFilter,
+    type PhraseTemplate,
+    phraseTemplateSchema,
+} from "@/utils/phrases";
 
 import { phraseTemplates } from "./database/schema/phraseTemplates";
+import type { Page } from "./database/queries";
+import { matchWords } from "./database/textMatch";
 import type { Services } from "./services";
 import { selectLocalization } from "./settings";
 
 /** Returns the user's own phrases, newest first. */
-export function listOwnPhrases({ database }: Services): Promise<PhraseTemplate[]> {
-    return database.read((db) => db.select().from(phraseTemplates).orderBy(desc(phraseTemplates.createdAt)));
+export function listOwnPhrases(
+    { database }: Services,
+    filter: PhraseFilter,
+    { offset, limit }: Page,
+): Promise<PhraseTemplate[]> {
+    const { category, title, text, createdAt } = phraseTemplates;
+    const condition = and(
+        filter.category === null ? undefined : eq(category, filter.category),
+        matchWords(filter.searchText, title, text),
+    );
+    return database.read((db) =>
+        db.select().from(phraseTemplates).where(condition).orderBy(desc(createdAt)).limit(limit).offset(offset),
+    );
 }
 
 export function countOwnPhrases({ database }: Services): Promise<number> {

@@ -1,14 +1,16 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { countOwnPhrases, deletePhrase, listOwnPhrases, savePhrase } from "@/api/phraseTemplates";
-import type { PhraseTemplate } from "@/utils/phrases";
+import type { PhraseFilter, PhraseTemplate } from "@/utils/phrases";
 
 import { createQueryKey } from "./queryKeys";
-import { useRead } from "./useRead";
+import { type PagedQuery, usePagedRead, useRead } from "./useRead";
 import { useUndoableDelete, useWrite, type Write } from "./useWrite";
 
-export function useOwnPhrases(): UseQueryResult<PhraseTemplate[]> {
-    return useRead(createQueryKey(["phraseTemplates"], "list"), listOwnPhrases);
+export function useOwnPhrases(filter: PhraseFilter): PagedQuery<PhraseTemplate> {
+    return usePagedRead(createQueryKey(["phraseTemplates"], "list", filter), (services, page) =>
+        listOwnPhrases(services, filter, page),
+    );
 }
 
 export function useOwnPhraseCount(): UseQueryResult<number> {

@@ -40,6 +40,7 @@ export interface PagedQuery<Row> {
     data: Row[] | undefined;
     isError: boolean;
     refetch: () => unknown;
+    hasNextPage: boolean;
     loadNextPage: () => void;
 }
 
@@ -63,5 +64,5 @@ export function usePagedRead<Row>(
         if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     }
 
-    return { data: rows, isError, refetch, loadNextPage };
+    return { data: rows, isError, refetch, hasNextPage, loadNextPage };
 }

@@ -48,16 +48,29 @@ const getDateTimeFormat = memoize(
     (serializedArguments: string) => new Intl.DateTimeFormat(...JSON.parse(serializedArguments)),
 );
 
+function getTimeOptions({ uses24HourClock }: DeviceLocale): Intl.DateTimeFormatOptions {
+    if (uses24HourClock === null) return { timeStyle: "short" };
+    return uses24HourClock
+        ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
+        : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
+}
+
 export function createFormatter(language: Language, locale: DeviceLocale, timeZone: string): Formatter {
     const { t } = I18N_INSTANCES[language];
     const dateLocaleTag = getDateLocaleTag(language, locale);
+    const timeFormat = resolveDateTimeFormat(getTimeOptions(locale));
+    const dayNamesByOffset = new Map<number, string>([
+        [-1, t("common.yesterday")],
+        [0, t("common.today")],
+        [1, t("common.tomorrow")],
+    ]);
 
     function applyNumberFormat(value: number, options: Intl.NumberFormatOptions): string {
         return getNumberFormat(JSON.stringify([locale.languageTag, options])).format(value);
     }
 
-    function applyDateTimeFormat(date: Date, options: Intl.DateTimeFormatOptions): string {
-        return getDateTimeFormat(JSON.stringify([dateLocaleTag, { ...options, timeZone }])).format(date);
+    function resolveDateTimeFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+        return getDateTimeFormat(JSON.stringify([dateLocaleTag, { ...options, timeZone }]));
     }
 
     function formatNumber(value: number, fractionDigits?: number): string {
@@ -91,22 +104,16 @@ export function createFormatter(language: Language, locale: DeviceLocale, timeZo
     }
 
     function formatDate(date: Date, style: DateStyle): string {
-        return applyDateTimeFormat(date, DATE_STYLES[style]);
+        return resolveDateTimeFormat(DATE_STYLES[style]).format(date);
     }
 
     function formatTime(date: Date): string {
-        if (locale.uses24HourClock)
-            return applyDateTimeFormat(date, { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
-        const hourCycle = locale.uses24HourClock === null ? undefined : "h12";
-        return applyDateTimeFormat(date, { hour: "numeric", minute: "2-digit", hourCycle });
+        return timeFormat.format(date);
     }
 
     function formatDay(date: Date, today: Date): string {
-        const dayOffset = differenceInCalendarDays(date, today);
-        if (dayOffset === 0) return t("common.today");
-        if (dayOffset === 1) return t("common.tomorrow");
-        if (dayOffset === -1) return t("common.yesterday");
-        return formatDate(date, date.getFullYear() === today.getFullYear() ? "weekdayDayMonth" : "dayMonthYear");
+        const style = date.getFullYear() === today.getFullYear() ? "weekdayDayMonth" : "dayMonthYear";
+        return dayNamesByOffset.get(differenceInCalendarDays(date, today)) ?? formatDate(date, style);
     }
 
     function formatPeriod(period: Period, date: Date, today: Date): string {

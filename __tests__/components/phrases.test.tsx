@@ -6,6 +6,10 @@ import { renderApp } from "@/test/renderApp";
 import { createTestServices } from "@/test/services";
 import { fillFields, pressButton, pressControl, selectPickerOption } from "@/test/userActions";
 
+function listStoredPhrases(services) {
+    return listOwnPhrases(services, { category: null, searchText: "" }, { offset: 0, limit: 10 });
+}
+
 async function renderOpenPhrase() {
     const services = await createTestServices();
     await savePhrase(services, buildPhrase({ title: "Chase an invoice", text: "Hi [name], by [date]?" }));
@@ -84,7 +88,7 @@ describe("the user's own phrases", () => {
 
         await pressButton("Save");
 
-        expect(await listOwnPhrases(services)).toMatchObject([{ category: "gratitude", text: "Thanks, [name]." }]);
+        expect(await listStoredPhrases(services)).toMatchObject([{ category: "gratitude", text: "Thanks, [name]." }]);
     });
 
     test("a new phrase is shown even if the search would hide it", async () => {
@@ -105,7 +109,7 @@ describe("the user's own phrases", () => {
 
         await pressButton("Save");
 
-        expect(await listOwnPhrases(services)).toMatchObject([{ title: "Chase an invoice", text: "Any news?" }]);
+        expect(await listStoredPhrases(services)).toMatchObject([{ title: "Chase an invoice", text: "Any news?" }]);
     });
 
     test("undo restores a deleted phrase", async () => {

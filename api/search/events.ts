@@ -1,5 +1,5 @@
 import { addYears } from "date-fns/addYears";
-import { desc } from "drizzle-orm";
+import { desc, inArray, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
 import { events } from "@/api/database/schema/events";
@@ -10,7 +10,8 @@ import { shiftPeriod } from "@/utils/periods";
 import { expandOccurrences } from "@/utils/recurrence";
 import type { EventResult } from "@/utils/search";
 
-import { matchWords, type SearchContext } from "./match";
+import { matchWords } from "@/api/database/textMatch";
+import type { SearchContext } from "./context";
 
 /** Returns the next occurrence of `series`, or its first if none is left in the coming year. */
 async function selectRepresentativeOccurrence(
@@ -37,12 +38,19 @@ async function selectRepresentativeOccurrence(
 
 /** Returns each matching series once, followed by the single events from latest to earliest. */
 export async function searchEvents({ db, searchText, limit, now }: SearchContext): Promise<EventResult[]> {
+    const order = [desc(events.lastStart), desc(events.start)];
+    // Sorting only the row ids keeps a word that thousands of events contain cheap.
+    const rowIds = db
+        .select({ rowId: sql`rowid` })
+        .from(events)
+        .where(matchWords(searchText, events.title, events.notes))
+        .orderBy(...order)
+        .limit(limit);
     const matches = await db
         .select(EVENT_COLUMNS)
         .from(events)
-        .where(matchWords(searchText, events.title, events.notes))
-        .orderBy(desc(events.lastStart), desc(events.start))
-        .limit(limit);
+        .where(inArray(sql`rowid`, rowIds))
+        .orderBy(...order);
     const results: EventResult[] = [];
     for (const event of matches) {
         const occurrence = isSeries(event) ? await selectRepresentativeOccurrence(db, event, now) : null;

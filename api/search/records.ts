@@ -10,7 +10,8 @@ import { listBuiltInPhrases } from "@/utils/phrases";
 import type { SearchResult } from "@/utils/search";
 import { matchesSearch } from "@/utils/textSearch";
 
-import { matchWords, type SearchContext } from "./match";
+import { matchWords } from "@/api/database/textMatch";
+import type { SearchContext } from "./context";
 
 export async function searchJobs({ db, searchText, limit, language }: SearchContext): Promise<SearchResult[]> {
     const { id, title, countryCode, score } = jobEvaluations;

@@ -4,7 +4,7 @@ import { selectLocalization } from "@/api/settings";
 import { SEARCH_KINDS, type SearchKind, type SearchResult } from "@/utils/search";
 
 import { searchEvents } from "./events";
-import type { SearchContext } from "./match";
+import type { SearchContext } from "./context";
 import { searchAchievements, searchBookmarks, searchChecklists, searchJobs, searchPhrases } from "./records";
 
 const SEARCH_FUNCTIONS: Record<SearchKind, (context: SearchContext) => Promise<SearchResult[]>> = {

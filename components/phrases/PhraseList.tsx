@@ -24,14 +24,13 @@ import { PhraseCard } from "./PhraseCard";
 type PhraseRow = Phrase | PhraseCategory | "own";
 
 function buildRows(ownPhrases: Phrase[], builtInPhrases: Phrase[], filter: PhraseFilter): PhraseRow[] {
-    const ownMatches = filterPhrases(ownPhrases, filter);
     const builtInMatches = filterPhrases(builtInPhrases, filter);
     const categoryRows = PHRASE_CATEGORIES.flatMap((category) => {
         const phrases = builtInMatches.filter((phrase) => phrase.category === category);
         return phrases.length > 0 ? [category, ...phrases] : [];
     });
     const isFiltered = filter.category !== null || filter.searchText !== "";
-    return isFiltered && ownMatches.length === 0 ? categoryRows : ["own", ...ownMatches, ...categoryRows];
+    return isFiltered && ownPhrases.length === 0 ? categoryRows : ["own", ...ownPhrases, ...categoryRows];
 }
 
 interface PhraseListProps {
@@ -39,9 +38,11 @@ interface PhraseListProps {
     filter: PhraseFilter;
     onOpen: (phrase: Phrase) => void;
     onAdd: () => void;
+    /** Set while `ownPhrases` has more pages. The built-in phrases follow the last one. */
+    onEndReached?: () => void;
 }
 
-export function PhraseList({ ownPhrases, filter, onOpen, onAdd }: PhraseListProps): ReactElement {
+export function PhraseList({ ownPhrases, filter, onOpen, onAdd, onEndReached }: PhraseListProps): ReactElement {
     const { t } = useTranslation();
     const { language } = usePreferences();
 
@@ -64,7 +65,8 @@ export function PhraseList({ ownPhrases, filter, onOpen, onAdd }: PhraseListProp
         <List
             // A new list starts at the top, wherever the previous results were scrolled to.
             key={`${filter.category}/${filter.searchText === ""}`}
-            data={buildRows(ownPhrases, listBuiltInPhrases(language), filter)}
+            data={buildRows(ownPhrases, onEndReached ? [] : listBuiltInPhrases(language), filter)}
+            onEndReached={onEndReached}
             keyExtractor={(row) => (typeof row === "object" ? row.id : row)}
             getItemType={(row) => typeof row}
             renderItem={({ item, index }) => renderRow(item, index)}

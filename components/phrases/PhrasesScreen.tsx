@@ -30,8 +30,8 @@ const EMPTY_FILTER: PhraseFilter = { category: null, searchText: "" };
 export function PhrasesScreen(): ReactElement {
     const { t } = useTranslation();
     const { clock } = useServices();
-    const ownPhrasesQuery = useOwnPhrases();
     const [filter, setFilter] = useState(EMPTY_FILTER);
+    const ownPhrasesQuery = useOwnPhrases(filter);
     const [openPhrase, setOpenPhrase] = useState<Phrase>();
     const [editor, setEditor] = useState<{ phrase: PhraseTemplate; isStored: boolean }>();
     useLinkedRecord("phraseId", getPhrase, setOpenPhrase);
@@ -75,7 +75,13 @@ export function PhrasesScreen(): ReactElement {
             />
             <QueryView query={ownPhrasesQuery}>
                 {(ownPhrases) => (
-                    <PhraseList ownPhrases={ownPhrases} filter={filter} onOpen={setOpenPhrase} onAdd={addPhrase} />
+                    <PhraseList
+                        ownPhrases={ownPhrases}
+                        onEndReached={ownPhrasesQuery.hasNextPage ? ownPhrasesQuery.loadNextPage : undefined}
+                        filter={filter}
+                        onOpen={setOpenPhrase}
+                        onAdd={addPhrase}
+                    />
                 )}
             </QueryView>
             {openPhrase && (
