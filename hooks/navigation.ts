@@ -14,7 +14,7 @@ export function getEventHref(eventId: string, occurrenceKey: string | null): Hre
 }
 
 /** Returns the route that pressing a notification opens, or null if opening the app is enough. */
-export function getNotificationHref(target: NotificationTarget): Href | null {
+export function getNotificationHref(target: NotificationTarget, currentPathname: string): Href | null {
     switch (target.kind) {
         case "event":
             return getEventHref(target.eventId, target.occurrenceKey);
@@ -23,6 +23,8 @@ export function getNotificationHref(target: NotificationTarget): Href | null {
         case "microBreak":
             return { pathname: "/micro-break", params: { exercise: target.exercise } };
         case "delayedMessage":
+            // Sharing would send the stored text and drop the unsaved edit.
+            if (currentPathname === `/delayed-send/${target.messageId}/edit`) return null;
             return { pathname: "/delayed-send", params: { shareMessageId: target.messageId } };
         case "overflow":
             return null;

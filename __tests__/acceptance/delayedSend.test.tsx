@@ -49,6 +49,17 @@ test("check 10: a message is edited while cooling, and after one minute its remi
     expect(services.sharing.sharedTexts).toEqual(["Could we talk this through?"]);
 });
 
+test("pressing the reminder during an edit keeps the unsaved text and shares nothing", async () => {
+    const services = await renderApp("/delayed-send/message/edit", await createServicesWithMessage());
+    await fillFields({ Message: "A calmer version" });
+    await advanceTime(services, COOL_DOWN_MS);
+
+    await pressNotification(services);
+
+    expect(screen.getByLabelText("Message")).toHaveDisplayValue("A calmer version");
+    expect(services.sharing.sharedTexts).toEqual([]);
+});
+
 describe("at the due time", () => {
     test.each(["/delayed-send", "/delayed-send/message"])("%s opens the share sheet once", async (url) => {
         const services = await renderApp(url, await createServicesWithMessage("dismissed"));
