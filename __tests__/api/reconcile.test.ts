@@ -33,6 +33,12 @@ describe("before the permission prompt", () => {
         expect(services.notifier.getPendingNotifications()).toHaveLength(1);
     });
 
+    test("a save resolves while the prompt is still open", async () => {
+        jest.spyOn(services.notifier, "requestPermission").mockReturnValue(new Promise(() => undefined));
+
+        await expect(saveEvent(services, EVENT)).resolves.toEqual(EVENT);
+    });
+
     test("refusing the prompt schedules nothing", async () => {
         services.notifier.promptResult = "denied";
 

@@ -12,6 +12,8 @@ import { deriveNotificationPlan } from "./derive";
 
 /** Android delivers an inexact alarm up to an hour late. Cancelling it during that delay would lose the reminder. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
+/** A tap must not wait for dozens of native calls or for the permission prompt, so a slow reconciliation finishes later. */
+const MAX_RECONCILE_WAIT_MS = 32;
 
 /**
  * "launch" schedules everything again, because a force stop on Android cancels alarms that are still listed as pending.
@@ -92,13 +94,20 @@ export async function writeAndReconcile<Result>(
     operation: (db: Executor) => PromiseLike<Result>,
 ): Promise<Result> {
     const result = await services.database.write(operation);
-    await reconcileNotifications(services, "write");
+    await new Promise<void>((resolve) => {
+        const timeout = setTimeout(resolve, MAX_RECONCILE_WAIT_MS);
+        void reconcileNotifications(services, "write")
+            .then(resolve)
+            .finally(() => clearTimeout(timeout));
+    });
     return result;
 }
 
 export async function getNotificationStatus({ notifier }: Services): Promise<NotificationStatus> {
+    const state = getReconcilerState(notifier);
+    await state.mutex.waitForUnlock();
     const permission = await notifier.getPermissionStatus();
     if (permission !== "granted") return permission;
-    if (getReconcilerState(notifier).hasFailed) return "failed";
+    if (state.hasFailed) return "failed";
     return (await notifier.canScheduleExactAlarms()) ? "granted" : "inexact";
 }
