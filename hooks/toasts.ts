@@ -21,3 +21,7 @@ export function showUndoToast(message: string, onUndo: () => void): void {
 export function showErrorToast(message: string): void {
     presentToast(message, { type: "error", position: "top", visibilityTime: LONG_DURATION_MS });
 }
+
+export function hideToast(): void {
+    Toast.hide();
+}

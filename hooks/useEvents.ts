@@ -10,6 +10,7 @@ import type { CalendarEvent, Occurrence, OccurrenceFilter } from "@/utils/events
 import type { DateRange } from "@/utils/periods";
 
 import { createQueryKey, type Resource } from "./queryKeys";
+import { hideToast } from "./toasts";
 import { useCurrentMinute } from "./useClock";
 import { useRead } from "./useRead";
 import { useUndoableDelete, useWrite, type Write } from "./useWrite";
@@ -43,8 +44,9 @@ export function useSaveEvent(): Write<CalendarEvent, CalendarEvent> {
     return useWrite(saveEvent, CHANGED_RESOURCES);
 }
 
+/** An edit can move or split a series, after which undoing an earlier deletion from it is no longer valid. */
 export function useSaveOccurrence(): Write<OccurrenceEdit> {
-    return useWrite(saveOccurrence, CHANGED_RESOURCES);
+    return useWrite(saveOccurrence, CHANGED_RESOURCES, hideToast);
 }
 
 export function useSetOccurrenceCompleted(): Write<OccurrenceCompletion> {
