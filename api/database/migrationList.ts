@@ -1,4 +1,4 @@
-import initialMigration from "./migrations/0000_initial_773d0f.sql";
+import initialMigration from "./migrations/0000_initial_38069b.sql";
 
 /** Append only: a released migration never changes. The length is the database format version. */
 export const MIGRATIONS: readonly string[] = [initialMigration];

@@ -201,6 +201,7 @@ CREATE TABLE `phrase_templates` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `phrase_templates_created_at` ON `phrase_templates` (`createdAt`);--> statement-breakpoint
 CREATE TABLE `pomodoro_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`start` text NOT NULL,
