@@ -8,8 +8,8 @@ import {
     phraseTemplateSchema,
 } from "@/utils/phrases";
 
-import { phraseTemplates } from "./database/schema/phraseTemplates";
 import type { Page } from "./database/queries";
+import { phraseTemplates } from "./database/schema/phraseTemplates";
 import { matchWords } from "./database/textMatch";
 import type { Services } from "./services";
 import { selectLocalization } from "./settings";

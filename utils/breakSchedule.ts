@@ -1,12 +1,11 @@
 import { getISODay } from "date-fns/getISODay";
 import { startOfDay } from "date-fns/startOfDay";
 
-import { MINUTE_MS } from "@/constants/time";
+import { MINUTES_PER_DAY, MINUTE_MS } from "@/constants/time";
 
 import type { BreakSettings } from "./microBreaks";
 import { type DateRange, getPeriodRange, padNumber, shiftPeriod } from "./periods";
 
-const MINUTES_PER_DAY = 1440;
 /** The sparsest schedule, one break a week, fills the notification limit within this many days. */
 const MAX_LOOKAHEAD_DAYS = 400;
 

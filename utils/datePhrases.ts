@@ -2,7 +2,9 @@ import { casual as monthFirstParser, GB as dayFirstParser, type ParsedResult } f
 import { casual as chineseParser } from "chrono-node/zh/hans";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
-import { FIXED_OFFSET_DAY, getMinuteOfDay, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
+import { MINUTES_PER_DAY } from "@/constants/time";
+
+import { FIXED_OFFSET_DAY, getMinuteOfDay, setMinuteOfDay } from "./timelineLayout";
 
 export type DatePhrase = ParsedResult;
 

@@ -1,9 +1,6 @@
-import { DAY_MS } from "@/constants/time";
+import { DAYS_PER_WEEK, DAY_MS, MONTHS_PER_YEAR } from "@/constants/time";
 
 // An epoch day is a calendar date as the number of days since 1970-01-01. It has no time zone.
-
-export const DAYS_PER_WEEK = 7;
-export const MONTHS_PER_YEAR = 12;
 
 /** The ISO weekday of epoch day 0. */
 const THURSDAY = 4;

@@ -1,13 +1,13 @@
 import { isSameDay } from "date-fns/isSameDay";
 import type { TFunction } from "i18next";
 
-import { MINUTE_MS } from "@/constants/time";
+import { MINUTES_PER_DAY, MINUTE_MS } from "@/constants/time";
 
 import { getReminderOffset } from "./eventReminders";
 import { type EventTimes, getOccurrenceRange, type Occurrence } from "./events";
 import type { Formatter } from "./formatter";
 import { getPeriodRange } from "./periods";
-import { FIXED_OFFSET_DAY, getLastInstant, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
+import { FIXED_OFFSET_DAY, getLastInstant, setMinuteOfDay } from "./timelineLayout";
 
 function formatMinuteOfDay(minuteOfDay: number, { formatTime }: Formatter): string {
     return formatTime(setMinuteOfDay(FIXED_OFFSET_DAY, minuteOfDay));

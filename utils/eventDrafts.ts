@@ -1,10 +1,12 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { isSameDay } from "date-fns/isSameDay";
 
+import { MINUTES_PER_DAY } from "@/constants/time";
+
 import { type CalendarEvent, EVENT_DEFAULTS, type EventTimes, getOccurrenceRange } from "./events";
 import { createId } from "./ids";
 import { getDayKey, parseDayKey } from "./periods";
-import { getLastInstant, getMinuteOfDay, MINUTES_PER_DAY, setMinuteOfDay } from "./timelineLayout";
+import { getLastInstant, getMinuteOfDay, setMinuteOfDay } from "./timelineLayout";
 
 /** New events start on a multiple of this many minutes. */
 export const SLOT_MIN = 30;

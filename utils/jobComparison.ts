@@ -1,6 +1,6 @@
 import { getScoringPair, isScored, type JobEvaluation, type ScoredEvaluation } from "./jobEvaluations";
-import type { CurrencyPair } from "./rates";
 import { removeFloatError } from "./money";
+import type { CurrencyPair } from "./rates";
 import { calculateBreakEvenSalary } from "./workValue";
 
 export type JobPair = readonly [ScoredEvaluation, ScoredEvaluation];

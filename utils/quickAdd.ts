@@ -3,6 +3,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { startOfDay } from "date-fns/startOfDay";
 
 import { MAX_TITLE_LENGTH } from "@/constants/limits";
+import { DAYS_PER_WEEK } from "@/constants/time";
 
 import {
     type DatePhrase,
@@ -15,7 +16,6 @@ import {
     isDuration,
     isRelativeTime,
 } from "./datePhrases";
-import { DAYS_PER_WEEK } from "./epochDays";
 import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
 import { type CalendarEvent, EVENT_DEFAULTS, type EventCategory, type EventTimes } from "./events";
 import { findRepeatPhrase } from "./repeatPhrases";

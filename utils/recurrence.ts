@@ -1,6 +1,5 @@
-import { DAY_MS } from "@/constants/time";
+import { DAYS_PER_WEEK, DAY_MS } from "@/constants/time";
 
-import { DAYS_PER_WEEK } from "./epochDays";
 import {
     type EventSummary,
     type EventTimes,

@@ -1,4 +1,6 @@
-import { DAYS_PER_WEEK, getEpochMonth, getMonthStart, getWeekStart, modulo, MONTHS_PER_YEAR } from "./epochDays";
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from "@/constants/time";
+
+import { getEpochMonth, getMonthStart, getWeekStart, modulo } from "./epochDays";
 import { memoize } from "./memoize";
 import { type RecurrenceRule, WEEKDAY_CODES } from "./recurrenceRule";
 

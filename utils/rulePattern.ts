@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/constants/time";
+import { DAYS_PER_WEEK, DAY_MS, HOUR_MS, MINUTE_MS, MONTHS_PER_YEAR, SECOND_MS } from "@/constants/time";
 
-import { DAYS_PER_WEEK, getEpochMonth, getWeekday, getWeekStart, MONTHS_PER_YEAR, toEpochDay } from "./epochDays";
+import { getEpochMonth, getWeekday, getWeekStart, toEpochDay } from "./epochDays";
 import type { RecurrenceRule } from "./recurrenceRule";
 import { type DayFilter, includesPosition, listMatchingDays, listOrdinalsByWeekday } from "./ruleDays";
 

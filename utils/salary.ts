@@ -1,9 +1,9 @@
 import * as z from "zod";
 
+import { MONTHS_PER_YEAR } from "@/constants/time";
+
 import { idSchema, percentSchema, positiveAmountSchema, reportIssue, titleSchema } from "./fieldSchemas";
 import { removeFloatError, roundToMinorUnit } from "./money";
-
-const MONTHS_PER_YEAR = 12;
 
 export const RATE_NAMES = ["taxPct", "socialPct", "housingPct"] as const;
 

@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS } from "@/constants/time";
+import { DAYS_PER_WEEK, DAY_MS, HOUR_MS } from "@/constants/time";
 
-import { DAYS_PER_WEEK, toEpochDay } from "./epochDays";
+import { toEpochDay } from "./epochDays";
 import type { SeriesTiming } from "./events";
 import { CALENDAR_END_TIME, getSeriesZone, getStartWallTime, listSearchRanges, type TimeRange } from "./eventTimes";
 import { hasWeeklyCycle, parseRule } from "./recurrenceRule";

@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
+import { MINUTES_PER_DAY } from "@/constants/time";
+
 import { type DateRange, getPeriodRange } from "./periods";
 
-export const MINUTES_PER_DAY = 24 * 60;
 /** A day without a daylight-saving change, for calculations that concern only a time of day. */
 export const FIXED_OFFSET_DAY = new Date(2024, 0, 15);
 

@@ -1,7 +1,6 @@
-import { readdirSync } from "node:fs";
-
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { readdirSync } from "node:fs";
 
 import { createFrankfurterRateSource } from "@/api/adapters/frankfurterRateSource";
 import { saveMessage } from "@/api/delayedMessages";

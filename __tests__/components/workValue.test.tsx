@@ -2,11 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { countJobEvaluations } from "@/api/jobEvaluations";
 import { fetchRate, saveManualRate } from "@/api/rates";
+import { saveSalaryPreset } from "@/api/salaryPresets";
 import { BERLIN_OFFER, buildJob, SHANGHAI_OFFER, USD_JOB_IN_GERMANY } from "@/test/builders/jobs";
 import { createServicesWithJobs } from "@/test/jobServices";
 import { flushUpdates, renderApp } from "@/test/renderApp";
 import { fillFields, pressButton, pressControl } from "@/test/userActions";
-import { saveSalaryPreset } from "@/api/salaryPresets";
 
 const OPTIONAL_TERMS = "Bonus, remote days, leave and tax";
 

@@ -22,7 +22,7 @@ export async function pickBackup({ filePicker }: Services): Promise<Backup | nul
     return parseBackup(await file.readText());
 }
 
-/** Returns the number of records of each kind that `backup` has any of. */
+/** Returns the number of records of each kind in `backup`, omitting the kinds with none. */
 export function countRecords(backup: Backup): RecordCount[] {
     return BACKUP_TABLES.flatMap(({ table, labelKey }) => {
         const rowCount = backup.tables[getTableName(table)]?.length;

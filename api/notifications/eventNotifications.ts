@@ -11,7 +11,7 @@ import type { NotificationContext } from "./context";
 const REMINDER_COUNT = MAX_PENDING_NOTIFICATIONS + 1;
 
 /** Returns "Today · 10:30 – 11:30". The day is relative to the time at which the reminder fires. */
-function describeTimes(reminder: Reminder, { t, formatter }: NotificationContext): string {
+function describeReminderTimes(reminder: Reminder, { t, formatter }: NotificationContext): string {
     const { start, end } = getOccurrenceRange(reminder);
     const day = formatter.formatDay(start, new Date(reminder.fireTime));
     if (reminder.allDay) return `${day} · ${t("events.reminder.allDay")}`;
@@ -26,7 +26,7 @@ function toNotification(reminder: Reminder, idPrefix: string, context: Notificat
         id: `${idPrefix}:${getOccurrenceId(reminder)}`,
         fireAt: new Date(reminder.fireTime).toISOString(),
         title,
-        body: describeTimes(reminder, context),
+        body: describeReminderTimes(reminder, context),
         sound,
         vibrate,
         target: { kind: "event", eventId, occurrenceKey },

@@ -3,6 +3,7 @@ import { desc, inArray, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
 import { events } from "@/api/database/schema/events";
+import { matchWords } from "@/api/database/textMatch";
 import { selectOccurrence } from "@/api/events/occurrences";
 import { EVENT_COLUMNS } from "@/api/events/rows";
 import { type CalendarEvent, getEventReference, getOccurrenceRange, isSeries, type Occurrence } from "@/utils/events";
@@ -10,7 +11,6 @@ import { shiftPeriod } from "@/utils/periods";
 import { expandOccurrences } from "@/utils/recurrence";
 import type { EventResult } from "@/utils/search";
 
-import { matchWords } from "@/api/database/textMatch";
 import type { SearchContext } from "./context";
 
 /** Returns the next occurrence of `series`, or its first if none is left in the coming year. */

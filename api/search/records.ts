@@ -5,12 +5,12 @@ import { bookmarks } from "@/api/database/schema/bookmarks";
 import { handoverChecklists } from "@/api/database/schema/handoverChecklists";
 import { jobEvaluations } from "@/api/database/schema/jobEvaluations";
 import { phraseTemplates } from "@/api/database/schema/phraseTemplates";
+import { matchWords } from "@/api/database/textMatch";
 import { getCountryName } from "@/utils/countries";
 import { listBuiltInPhrases } from "@/utils/phrases";
 import type { SearchResult } from "@/utils/search";
 import { matchesSearch } from "@/utils/textSearch";
 
-import { matchWords } from "@/api/database/textMatch";
 import type { SearchContext } from "./context";
 
 export async function searchJobs({ db, searchText, limit, language }: SearchContext): Promise<SearchResult[]> {

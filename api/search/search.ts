@@ -3,8 +3,8 @@ import type { Services } from "@/api/services";
 import { selectLocalization } from "@/api/settings";
 import { SEARCH_KINDS, type SearchKind, type SearchResult } from "@/utils/search";
 
-import { searchEvents } from "./events";
 import type { SearchContext } from "./context";
+import { searchEvents } from "./events";
 import { searchAchievements, searchBookmarks, searchChecklists, searchJobs, searchPhrases } from "./records";
 
 const SEARCH_FUNCTIONS: Record<SearchKind, (context: SearchContext) => Promise<SearchResult[]>> = {

@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/layout";
+import { DAYS_PER_WEEK } from "@/constants/time";
 import { useToday } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { CategoriesByDay } from "@/utils/categoriesByDay";
-import { DAYS_PER_WEEK } from "@/utils/epochDays";
 import { type DateRange, getDayKey, listDays } from "@/utils/periods";
 
 import { DayCell } from "./DayCell";

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EventCard } from "@/components/calendar/EventCard";
+import { Column } from "@/components/ui/Flex";
 import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
 import { getEventHref } from "@/hooks/navigation";
@@ -12,7 +13,6 @@ import { useCurrentMinute } from "@/hooks/useClock";
 import { useNextOccurrence } from "@/hooks/useEvents";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getOccurrenceRange } from "@/utils/events";
-import { Column } from "@/components/ui/Flex";
 
 import { AddPrompt } from "./AddPrompt";
 

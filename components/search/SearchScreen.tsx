@@ -6,13 +6,13 @@ import { SearchField } from "@/components/inputs/SearchField";
 import { ChipFilter } from "@/components/ui/ChipFilter";
 import { Divider } from "@/components/ui/Divider";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Column } from "@/components/ui/Flex";
 import { List } from "@/components/ui/List";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { MAX_TITLE_LENGTH } from "@/constants/limits";
 import { useSearch } from "@/hooks/useSearch";
 import { SEARCH_KINDS, type SearchKind } from "@/utils/search";
-import { Column } from "@/components/ui/Flex";
 
 import { SearchResultRow } from "./SearchResultRow";
 

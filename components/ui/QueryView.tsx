@@ -12,7 +12,7 @@ import { EmptyState } from "./EmptyState";
 /** Most reads finish within a frame, and a spinner shown for that long would only flicker. */
 const SPINNER_DELAY_MS = 300;
 
-export function LoadingIndicator(): ReactElement | null {
+function LoadingIndicator(): ReactElement | null {
     const { t } = useTranslation();
     const colors = useColors();
     const [isVisible, setIsVisible] = useState(false);

@@ -32,7 +32,7 @@ export const common = defineMessages({
         previousPeriod: { day: "Previous day", week: "Previous week", month: "Previous month" },
         nextPeriod: { day: "Next day", week: "Next week", month: "Next month" },
         duration: { minutes: "{{minutes}} min", hours: "{{hours}} h", hoursAndMinutes: "{{hours}} h {{minutes}} min" },
-        unit: { minutes: "min", hours: "h", days: "days" },
+        unit: { minutes: "min", hours: "h" },
         discard: {
             title: "Discard your changes?",
             message: "What you entered has not been saved.",
@@ -75,7 +75,7 @@ export const common = defineMessages({
             hours: "{{hours}} 小时",
             hoursAndMinutes: "{{hours}} 小时 {{minutes}} 分",
         },
-        unit: { minutes: "分钟", hours: "小时", days: "天" },
+        unit: { minutes: "分钟", hours: "小时" },
         discard: {
             title: "放弃修改？",
             message: "你输入的内容还没有保存。",

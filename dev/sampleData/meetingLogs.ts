@@ -1,8 +1,7 @@
-import { subHours } from "date-fns/subHours";
-
 import { restoreMeetingLog } from "@/api/meetingLogs";
 import type { Services } from "@/api/services";
 import { calculateMeetingCost } from "@/utils/meetingCost";
+import { subHours } from "date-fns/subHours";
 
 const MEETINGS = [
     { title: "Sprint planning", attendees: 6, hourlyRate: 50, minutes: 90, timesPerYear: 26, ageHours: 22 },

@@ -1,7 +1,6 @@
 import ICAL from "ical.js";
 
-import { DAY_MS, SECOND_MS } from "@/constants/time";
-import { DAYS_PER_WEEK } from "@/utils/epochDays";
+import { DAYS_PER_WEEK, DAY_MS, SECOND_MS } from "@/constants/time";
 import type { EventTimes } from "@/utils/events";
 import { formatEventTime } from "@/utils/eventTimes";
 import { formatRuleTime } from "@/utils/recurrenceRule";
