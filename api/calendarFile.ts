@@ -1,14 +1,14 @@
 import { assertCalendarFileSize, createParseTask } from "@/utils/calendarFile";
 import type { ParsedCalendar } from "@/utils/calendarFile/eventGroups";
-import { createFormatTask } from "@/utils/calendarFile/formatCalendar";
+import { createFormatTask, formatSingleEvents } from "@/utils/calendarFile/formatCalendar";
 import type { FileEvent } from "@/utils/calendarFile/readEvent";
-import { type EventCategory, isSeries } from "@/utils/events";
+import { type EventCategory, type ExpandableEvent, isSeries } from "@/utils/events";
 import { groupItems } from "@/utils/groups";
 import { getDayKey } from "@/utils/periods";
 import { processInBatches, runTask } from "@/utils/tasks";
 
 import { deleteCancelledEvent, upsertEventGroups } from "./calendarFile/importedEvents";
-import { selectAllEvents, selectStoredUids } from "./calendarFile/storedEvents";
+import { scanEvents, selectStoredUids } from "./calendarFile/storedEvents";
 import { writeAndReconcile } from "./notifications/reconcile";
 import type { PickedFile, Services, SharedFile } from "./services";
 import { selectLocalization } from "./settings";
@@ -74,11 +74,25 @@ export function importCalendar(
     });
 }
 
+function belongsToSeries(event: ExpandableEvent): boolean {
+    return event.seriesId !== null || isSeries(event);
+}
+
 /** Returns every event as an .ics file, or null if there are none. */
 export async function createCalendarFile({ database, clock }: Services): Promise<SharedFile | null> {
-    const events = await database.read(selectAllEvents);
-    if (events.length === 0) return null;
     const now = clock.getCurrentTime();
-    const content = await runTask(createFormatTask(events, now));
+    const seriesEvents: ExpandableEvent[] = [];
+    const formattedPages: string[] = [];
+
+    // Single events are formatted at once, so that only their text stays in memory. A series waits for its overrides.
+    function collectPage(page: ExpandableEvent[]): void {
+        const singleEvents = page.filter((event) => !belongsToSeries(event));
+        if (singleEvents.length > 0) formattedPages.push(formatSingleEvents(singleEvents, now));
+        seriesEvents.push(...page.filter(belongsToSeries));
+    }
+
+    await database.read((db) => scanEvents(db, collectPage));
+    if (seriesEvents.length === 0 && formattedPages.length === 0) return null;
+    const content = await runTask(createFormatTask(seriesEvents, now, formattedPages));
     return { name: `worthwhile-calendar-${getDayKey(now)}.ics`, mimeType: "text/calendar", content };
 }

@@ -1,4 +1,4 @@
-import { between, gt, inArray, or, type SQL } from "drizzle-orm";
+import { between, gt, inArray, or, type SQL, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
 import { events, occurrenceStatuses } from "@/api/database/schema/events";
@@ -9,7 +9,7 @@ import { CALENDAR_END, type CalendarEvent, type ExpandableEvent, isSeries } from
 import { groupItems } from "@/utils/groups";
 import { yieldToEventLoop } from "@/utils/tasks";
 
-const PAGE_SIZE = 250;
+const PAGE_SIZE = 150;
 
 /** An event made in the app is exported with its id as its UID. */
 function matchUids(uids: string[]): SQL | undefined {
@@ -47,19 +47,21 @@ export async function selectSplitKeys(db: Executor, uid: string): Promise<string
     return rows.flatMap((row) => row.uid?.slice(prefix.length) ?? []);
 }
 
-/** Reads a page at a time, so that the interface stays responsive. */
-export async function selectAllEvents(db: Executor): Promise<ExpandableEvent[]> {
-    const allEvents: ExpandableEvent[] = [];
+/** Passes every event to `onPage`, one page at a time, and lets the interface run between pages. */
+export async function scanEvents(db: Executor, onPage: (page: ExpandableEvent[]) => void): Promise<void> {
+    const rowId = sql<number>`rowid`;
+    let lastRowId = 0;
     for (;;) {
-        const lastId = allEvents.at(-1)?.id ?? "";
-        const page = await db
-            .select(EVENT_COLUMNS)
+        const rows = await db
+            .select({ ...EVENT_COLUMNS, rowId })
             .from(events)
-            .where(gt(events.id, lastId))
-            .orderBy(events.id)
+            .where(gt(rowId, lastRowId))
+            .orderBy(rowId)
             .limit(PAGE_SIZE);
-        allEvents.push(...(await selectWithStatuses(db, page)));
-        if (page.length < PAGE_SIZE) return allEvents;
+        const lastRow = rows.at(-1);
+        if (!lastRow) return;
+        lastRowId = lastRow.rowId;
+        onPage(await selectWithStatuses(db, rows));
         await yieldToEventLoop();
     }
 }

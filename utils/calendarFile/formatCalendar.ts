@@ -82,8 +82,14 @@ function formatEvent(event: CalendarEvent, main: CalendarEvent, extraLines: stri
     ]);
 }
 
-/** Writes `events` as the text of an iCalendar file, one event a step. */
-export function* createFormatTask(events: ExpandableEvent[], now: Date): Task<string> {
+/** Returns the VEVENTs of `events`, none of which may be a series or its override. */
+export function formatSingleEvents(events: CalendarEvent[], now: Date): string {
+    const extraLines = [formatTimeLine("DTSTAMP", now.toISOString(), "UTC")];
+    return events.map((event) => formatEvent(event, event, extraLines)).join("\r\n");
+}
+
+/** Writes an iCalendar file of `events`, one a step, followed by the results of `formatSingleEvents` in `formattedPages`. */
+export function* createFormatTask(events: ExpandableEvent[], now: Date, formattedPages: string[] = []): Task<string> {
     const eventsBySeriesId = groupItems(events, ({ seriesId }) => seriesId);
     const mainEvents = eventsBySeriesId.get(null) ?? [];
     const timestampLine = formatTimeLine("DTSTAMP", now.toISOString(), "UTC");
@@ -106,5 +112,5 @@ export function* createFormatTask(events: ExpandableEvent[], now: Date): Task<st
             yield (index + 1) / mainEvents.length;
         }
     }
-    return `${formatComponent("VCALENDAR", lines)}\r\n`;
+    return `${formatComponent("VCALENDAR", lines.concat(formattedPages))}\r\n`;
 }
