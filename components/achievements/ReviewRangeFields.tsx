@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DateTimeRow } from "@/components/inputs/DateTimeRow";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { DividedGroup } from "@/components/ui/Divider";
 import { Column } from "@/components/ui/Flex";
+import { SingleSelectChips } from "@/components/ui/SingleSelectChips";
 import { getDayKey, parseDayKey } from "@/utils/periods";
 import { REVIEW_PRESETS, type ReviewDays, type ReviewPreset } from "@/utils/review";
 
@@ -20,17 +19,13 @@ export function ReviewRangeFields({ selection, days, onChange }: ReviewRangeFiel
     const { t } = useTranslation();
     return (
         <Column gap="xs">
-            <ChipGroup scrolls>
-                {REVIEW_PRESETS.map((preset) => (
-                    <Chip
-                        key={preset}
-                        role="radio"
-                        label={t(`achievements.review.presets.${preset}`)}
-                        isSelected={preset === selection}
-                        onPress={() => onChange(preset)}
-                    />
-                ))}
-            </ChipGroup>
+            <SingleSelectChips
+                scrolls
+                values={REVIEW_PRESETS}
+                selectedValue={typeof selection === "string" ? selection : undefined}
+                getLabel={(preset) => t(`achievements.review.presets.${preset}`)}
+                onChange={onChange}
+            />
             <DividedGroup>
                 <DateTimeRow
                     label={t("achievements.review.firstDay")}

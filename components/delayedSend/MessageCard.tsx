@@ -11,7 +11,7 @@ import { useMessageStatus } from "@/hooks/useMessageStatus";
 import type { DelayedMessage } from "@/utils/delayedMessages";
 import { createExcerpt } from "@/utils/excerpt";
 
-import { CountdownBar } from "./Countdown";
+import { CoolDownBar } from "./CoolDownProgress";
 import { openMessage } from "./navigation";
 
 interface MessageCardProps {
@@ -35,7 +35,7 @@ export function MessageCard({ message, onShare }: MessageCardProps): ReactElemen
                                 {createExcerpt(message.body)}
                             </AppText>
                             {state === "cooling" ? (
-                                <CountdownBar message={message} />
+                                <CoolDownBar message={message} />
                             ) : (
                                 <AppText variant="caption">{`${t(`delayedSend.states.${state}`)} · ${timeText}`}</AppText>
                             )}

@@ -6,9 +6,8 @@ import { StyleSheet } from "react-native";
 import { NumberField } from "@/components/inputs/NumberField";
 import { TextField } from "@/components/inputs/TextField";
 import { AppText } from "@/components/ui/AppText";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Column } from "@/components/ui/Flex";
+import { SingleSelectChips } from "@/components/ui/SingleSelectChips";
 import { useFormatter } from "@/hooks/useFormatter";
 import { listBlankNames } from "@/utils/blanks";
 import type { MessageInput } from "@/utils/delayedMessages";
@@ -49,17 +48,13 @@ export function MessageFields({ form: { control, setValue }, coolDownHint }: Mes
                     label={t("delayedSend.composer.coolMin")}
                     unit={t("common.unit.minutes")}
                 />
-                <ChipGroup scrolls>
-                    {QUICK_COOL_MINUTES.map((minutes) => (
-                        <Chip
-                            key={minutes}
-                            role="radio"
-                            label={formatDuration(minutes)}
-                            isSelected={minutes === coolMin}
-                            onPress={() => setValue("coolMin", minutes, { shouldDirty: true, shouldValidate: true })}
-                        />
-                    ))}
-                </ChipGroup>
+                <SingleSelectChips
+                    scrolls
+                    values={QUICK_COOL_MINUTES}
+                    selectedValue={coolMin}
+                    getLabel={formatDuration}
+                    onChange={(minutes) => setValue("coolMin", minutes, { shouldDirty: true, shouldValidate: true })}
+                />
                 <AppText variant="caption">{coolDownHint}</AppText>
             </Column>
         </Column>

@@ -23,7 +23,7 @@ import { useShareMessage, useShareWhenDue } from "@/hooks/useShareMessage";
 import { useSharing } from "@/hooks/useSharing";
 import type { DelayedMessage } from "@/utils/delayedMessages";
 
-import { CountdownRing } from "./Countdown";
+import { CoolDownRing } from "./CoolDownProgress";
 import { ExtendSheet } from "./ExtendSheet";
 
 /** The screen of a cooling or ready message. */
@@ -57,7 +57,7 @@ export function QueuedMessage({ message }: { message: DelayedMessage }): ReactEl
             actions={isReady && <IconButton {...editAction} />}
             footer={<Button {...(isReady ? shareAction : editAction)} />}>
             <Column align="center" gap="md">
-                <CountdownRing message={message} />
+                <CoolDownRing message={message} />
                 <Column accessible>
                     <AppText variant="section" align="center">
                         {t(isReady ? "delayedSend.detail.readyTitle" : "delayedSend.sections.cooling")}

@@ -16,7 +16,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { calculateLearningRate, type CategoryProgress, type LearningProgress } from "@/utils/bookmarks";
 import { MISSING_VALUE } from "@/utils/formatter";
 
-function CategoryRow({ progress }: { progress: CategoryProgress }): ReactElement {
+function CategoryProgressRow({ progress }: { progress: CategoryProgress }): ReactElement {
     const { t } = useTranslation();
     const { formatPercent } = useFormatter();
     const rate = calculateLearningRate(progress);
@@ -73,7 +73,9 @@ export function LearningStats({ overallProgress }: { overallProgress: LearningPr
                 <Column gap="lg">
                     <QueryView query={categoriesQuery}>
                         {(categories) =>
-                            categories.map((progress) => <CategoryRow key={progress.category} progress={progress} />)
+                            categories.map((progress) => (
+                                <CategoryProgressRow key={progress.category} progress={progress} />
+                            ))
                         }
                     </QueryView>
                 </Column>

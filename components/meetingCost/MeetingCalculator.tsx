@@ -17,7 +17,7 @@ import { type MeetingInput, meetingInputSchema, type MeetingTimer } from "@/util
 import { CostSummary } from "./CostSummary";
 import { LogButton } from "./LogButton";
 import { RecentMeetings } from "./RecentMeetings";
-import { RepeatRow } from "./RepeatRow";
+import { FrequencyRow } from "./FrequencyRow";
 import { TimerButtons } from "./TimerButtons";
 
 const MODES = ["duration", "timer"] as const;
@@ -91,7 +91,7 @@ export function MeetingCalculator({ initialValues, initialMode, timer }: Meeting
                     )}
                     <TextField control={control} name="title" label={t("meetingCost.fields.title")} />
                 </FieldRow>
-                <RepeatRow control={control} />
+                <FrequencyRow control={control} />
             </Column>
             <RecentMeetings />
         </Screen>

@@ -11,7 +11,7 @@ import { type Exercise, exerciseSchema } from "@/utils/microBreaks";
 import { ExerciseGrid } from "./ExerciseGrid";
 import { ExerciseSheet } from "./ExerciseSheet";
 import { NextBreakSummary } from "./NextBreakSummary";
-import { ScheduleRows } from "./ScheduleRows";
+import { BreakSettingRows } from "./BreakSettingRows";
 
 export function MicroBreakScreen(): ReactElement {
     const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function MicroBreakScreen(): ReactElement {
                     <>
                         {settings.enabled && <NotificationBanner />}
                         <NextBreakSummary />
-                        <ScheduleRows settings={settings} />
+                        <BreakSettingRows settings={settings} />
                         <ExerciseGrid onSelect={setSelectedExercise} />
                     </>
                 )}

@@ -3,11 +3,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
+import { SingleSelectChips } from "@/components/ui/SingleSelectChips";
 import { useSalaryPresets } from "@/hooks/useSalaryPresets";
 import { RATE_NAMES, type SalaryPreset, type SalaryRates } from "@/utils/salary";
 
@@ -47,17 +46,12 @@ export function PresetSection({ rates, onApply, onEdit }: PresetSectionProps): R
                     presets.length === 0 ? (
                         <AppText variant="caption">{t("salary.presets.empty")}</AppText>
                     ) : (
-                        <ChipGroup>
-                            {presets.map((preset) => (
-                                <Chip
-                                    key={preset.id}
-                                    role="radio"
-                                    label={preset.name}
-                                    isSelected={preset === selectedPreset}
-                                    onPress={() => applyPreset(preset)}
-                                />
-                            ))}
-                        </ChipGroup>
+                        <SingleSelectChips
+                            values={presets}
+                            selectedValue={selectedPreset}
+                            getLabel={({ name }) => name}
+                            onChange={applyPreset}
+                        />
                     )
                 }
             </QueryView>

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "./Chip";
-import { ChipGroup } from "./ChipGroup";
+import { SingleSelectChips } from "./SingleSelectChips";
 
 interface ChipFilterProps<Value> {
     values: readonly Value[];
@@ -22,16 +21,12 @@ export function ChipFilter<Value extends string>({
 }: ChipFilterProps<Value>): ReactElement {
     const { t } = useTranslation();
     return (
-        <ChipGroup scrolls>
-            {[null, ...values].map((value) => (
-                <Chip
-                    key={String(value)}
-                    role="radio"
-                    label={value === null ? (allLabel ?? t("common.all")) : getLabel(value)}
-                    isSelected={value === selectedValue}
-                    onPress={() => onChange(value)}
-                />
-            ))}
-        </ChipGroup>
+        <SingleSelectChips
+            scrolls
+            values={[null, ...values]}
+            selectedValue={selectedValue}
+            getLabel={(value) => (value === null ? (allLabel ?? t("common.all")) : getLabel(value))}
+            onChange={onChange}
+        />
     );
 }

@@ -7,9 +7,8 @@ import { useTranslation } from "react-i18next";
 import { FieldRow } from "@/components/inputs/FieldRow";
 import { NumberField } from "@/components/inputs/NumberField";
 import { AppText } from "@/components/ui/AppText";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Column, Row } from "@/components/ui/Flex";
+import { SingleSelectChips } from "@/components/ui/SingleSelectChips";
 import { Touchable } from "@/components/ui/Touchable";
 import { ICON_SIZE } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
@@ -22,17 +21,12 @@ function DeductionPresets({ control }: { control: Control<JobInput> }): ReactEle
     const { data: presets = [] } = useSalaryPresets();
     const { value, onChange } = useController({ control, name: "deductionPct" }).field;
     return (
-        <ChipGroup>
-            {presets.map((preset) => (
-                <Chip
-                    key={preset.id}
-                    role="radio"
-                    label={preset.name}
-                    isSelected={sumRates(preset) === value}
-                    onPress={() => onChange(sumRates(preset))}
-                />
-            ))}
-        </ChipGroup>
+        <SingleSelectChips
+            values={presets}
+            selectedValue={presets.find((preset) => sumRates(preset) === value)}
+            getLabel={({ name }) => name}
+            onChange={(preset) => onChange(sumRates(preset))}
+        />
     );
 }
 

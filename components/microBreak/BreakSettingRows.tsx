@@ -18,7 +18,7 @@ import { describeWeekdays } from "@/utils/weekdays";
 
 import { ScheduleSheet } from "./ScheduleSheet";
 
-export function ScheduleRows({ settings }: { settings: BreakSettings }): ReactElement {
+export function BreakSettingRows({ settings }: { settings: BreakSettings }): ReactElement {
     const { t } = useTranslation();
     const formatter = useFormatter();
     const setEnabled = useSetBreaksEnabled();

@@ -15,7 +15,7 @@ const FREQUENCY_NAMES = new Map<number, "never" | "weekdays" | "weekly" | "fortn
     [12, "monthly"],
 ]);
 
-export function RepeatRow({ control }: { control: Control<MeetingInput> }): ReactElement {
+export function FrequencyRow({ control }: { control: Control<MeetingInput> }): ReactElement {
     const { t } = useTranslation();
     const { formatNumber } = useFormatter();
     const { value, onChange } = useController({ control, name: "timesPerYear" }).field;

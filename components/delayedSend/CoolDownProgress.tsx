@@ -13,14 +13,14 @@ import { useColors } from "@/hooks/useColors";
 import type { DelayedMessage } from "@/utils/delayedMessages";
 import { formatTimer } from "@/utils/formatter";
 
-function useCountdown({ dueAt, coolMin }: DelayedMessage): { remainingSeconds: number; progress: number } {
+function useCoolDownProgress({ dueAt, coolMin }: DelayedMessage): { remainingSeconds: number; progress: number } {
     const remainingSeconds = useRemainingSeconds(dueAt);
     return { remainingSeconds, progress: 1 - remainingSeconds / (coolMin * 60) };
 }
 
-export function CountdownBar({ message }: { message: DelayedMessage }): ReactElement {
+export function CoolDownBar({ message }: { message: DelayedMessage }): ReactElement {
     const { t } = useTranslation();
-    const { remainingSeconds, progress } = useCountdown(message);
+    const { remainingSeconds, progress } = useCoolDownProgress(message);
     return (
         <Row gap="md">
             <Column grows>
@@ -33,9 +33,9 @@ export function CountdownBar({ message }: { message: DelayedMessage }): ReactEle
     );
 }
 
-export function CountdownRing({ message }: { message: DelayedMessage }): ReactElement {
+export function CoolDownRing({ message }: { message: DelayedMessage }): ReactElement {
     const colors = useColors();
-    const { remainingSeconds, progress } = useCountdown(message);
+    const { remainingSeconds, progress } = useCoolDownProgress(message);
     const animatedProgress = useAnimatedProgress(progress);
     const showsHours = remainingSeconds * SECOND_MS >= HOUR_MS;
     return (
