@@ -34,11 +34,12 @@ export function CostSummary({ control, usesTimer, timer }: CostSummaryProps): Re
     const setup = meetingSetupSchema.safeParse(values).data;
     const durationMin = usesTimer ? elapsedSeconds / 60 : meetingInputSchema.safeParse(values).data?.minutes;
     const costs = setup && durationMin !== undefined ? calculateCostBreakdown(setup, durationMin) : undefined;
+    const hasEmptyField = [values.attendees, values.hourlyRate].some((value) => typeof value !== "number");
     // A figure that counts up keeps its minor unit, so that its width does not jump.
     const liveFractionDigits = usesTimer ? getMinorUnitDigits(currency) : undefined;
 
     function formatCost(cost: number | undefined, fractionDigits = liveFractionDigits): string {
-        return cost === undefined ? MISSING_VALUE : formatMoney(cost, currency, fractionDigits);
+        return cost === undefined && !hasEmptyField ? MISSING_VALUE : formatMoney(cost ?? 0, currency, fractionDigits);
     }
 
     function getCaption(): string {
@@ -52,16 +53,13 @@ export function CostSummary({ control, usesTimer, timer }: CostSummaryProps): Re
             : t("meetingCost.prompt");
     }
 
+    const figureColor = costs ? "text" : "secondaryText";
     return (
         <Column gap="lg">
-            <HeroFigure
-                value={formatCost(costs?.total)}
-                caption={getCaption()}
-                color={costs ? "text" : "secondaryText"}
-            />
+            <HeroFigure value={formatCost(costs?.total)} caption={getCaption()} color={figureColor} />
             <Row gap="xl" wraps>
-                <Figure value={formatCost(costs?.perMinute)} label={t("meetingCost.perMinute")} />
-                <Figure value={formatCost(costs?.perPerson)} label={t("meetingCost.perPerson")} />
+                <Figure value={formatCost(costs?.perMinute)} label={t("meetingCost.perMinute")} color={figureColor} />
+                <Figure value={formatCost(costs?.perPerson)} label={t("meetingCost.perPerson")} color={figureColor} />
                 {values.timesPerYear !== 0 && (
                     <Figure value={formatCost(costs?.perYear, 0)} label={t("meetingCost.perYear")} color="accentText" />
                 )}

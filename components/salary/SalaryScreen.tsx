@@ -49,7 +49,11 @@ export function SalaryScreen(): ReactElement {
         <Screen
             title={t("salary.title")}
             footer={<Button label={t("salary.presets.create")} disabled={!validRates} onPress={createPreset} />}>
-            <SalarySummary breakdown={validInput && calculateSalary(validInput, currency)} currency={currency} />
+            <SalarySummary
+                breakdown={validInput && calculateSalary(validInput, currency)}
+                currency={currency}
+                hasGrossPay={typeof values.grossPay === "number"}
+            />
             <Column gap="lg">
                 <NumberField control={control} name="grossPay" label={t("salary.grossPay")} unit={currency} />
                 <Field error={isRateTotalExceeded(values) ? t("salary.totalExceeded") : undefined}>

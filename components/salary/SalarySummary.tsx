@@ -14,15 +14,18 @@ interface SalarySummaryProps {
     /** Undefined while the input is incomplete or invalid. */
     breakdown: SalaryBreakdown | undefined;
     currency: string;
+    /** Without a breakdown, the amounts are zero until a gross pay is entered and dashes from then on. */
+    hasGrossPay: boolean;
 }
 
-export function SalarySummary({ breakdown, currency }: SalarySummaryProps): ReactElement {
+export function SalarySummary({ breakdown, currency, hasGrossPay }: SalarySummaryProps): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const { formatMoney, formatPercent } = useFormatter();
     const rateColors = { taxPct: colors.secondSeries, socialPct: colors.thirdSeries, housingPct: colors.fourthSeries };
+    const placeholder = hasGrossPay ? MISSING_VALUE : formatMoney(0, currency);
     const formatAmount = (amount: number | undefined): string =>
-        amount === undefined ? MISSING_VALUE : formatMoney(amount, currency);
+        amount === undefined ? placeholder : formatMoney(amount, currency);
 
     return (
         <Column gap="lg">
