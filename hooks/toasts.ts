@@ -13,8 +13,19 @@ export function showToast(message: string): void {
     presentToast(message, { type: "info", position: "bottom", visibilityTime: SHORT_DURATION_MS });
 }
 
+/** A double tap on Undo calls `onUndo` once. */
 export function showUndoToast(message: string, onUndo: () => void): void {
-    presentToast(message, { type: "info", position: "bottom", visibilityTime: LONG_DURATION_MS, props: { onUndo } });
+    let isUndone = false;
+    function undoOnce(): void {
+        if (!isUndone) onUndo();
+        isUndone = true;
+    }
+    presentToast(message, {
+        type: "info",
+        position: "bottom",
+        visibilityTime: LONG_DURATION_MS,
+        props: { onUndo: undoOnce },
+    });
 }
 
 /** Errors appear at the top, where an open keyboard cannot cover them. */

@@ -20,7 +20,16 @@ interface ReadOptions {
     keepsPreviousData?: boolean;
 }
 
-/** Runs an `api/` query. A screen that is covered by another defers its refetch until it is shown again. */
+/**
+ * A covered screen neither refetches nor re-renders until it is shown again. It stays subscribed, because react-query
+ * removes a query without observers after five minutes, and reloading it would unmount a form with unsaved input.
+ */
+function useFocusOptions(enabled = true): { enabled: boolean; notifyOnChangeProps: [] | undefined } {
+    const isFocused = useIsFocused();
+    return { enabled: enabled && isFocused, notifyOnChangeProps: isFocused ? undefined : [] };
+}
+
+/** Runs an `api/` query while the calling screen is in front. */
 export function useRead<Data>(
     queryKey: QueryKey,
     readData: (services: Services) => Promise<Data>,
@@ -30,9 +39,8 @@ export function useRead<Data>(
     return useQuery({
         queryKey,
         queryFn: () => readData(services),
-        subscribed: useIsFocused(),
         placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-        enabled,
+        ...useFocusOptions(enabled),
     });
 }
 
@@ -55,8 +63,8 @@ export function usePagedRead<Row>(
         queryFn: ({ pageParam }) => readPage(services, { offset: pageParam, limit: PAGE_SIZE }),
         initialPageParam: 0,
         getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined),
-        subscribed: useIsFocused(),
         placeholderData: keepPreviousData,
+        ...useFocusOptions(),
     });
     const rows = useMemo(() => data?.pages.flat(), [data]);
 

@@ -18,6 +18,8 @@ export interface OccurrenceEdit {
     occurrenceKey: string | null;
     /** Ignored for a single event. "this" ignores a change of the rule. */
     scope: EditScope;
+    /** Keeps the stored completion, which the Done action of a reminder can change while the editor is open. */
+    keepsCompletion?: boolean;
 }
 
 async function upsertEvent(db: Executor, event: CalendarEvent): Promise<void> {
@@ -65,5 +67,9 @@ export async function saveEvent(services: Services, input: CalendarEvent): Promi
 /** Saves the edit of one occurrence to that occurrence, to it and the following ones, or to its whole series. */
 export async function saveOccurrence(services: Services, edit: OccurrenceEdit): Promise<void> {
     const event = eventSchema.parse(edit.event);
-    await writeAndReconcile(services, (db) => updateOccurrence(db, { ...edit, event }));
+    const reference = { eventId: event.id, occurrenceKey: edit.occurrenceKey };
+    await writeAndReconcile(services, async (db) => {
+        const stored = edit.keepsCompletion ? await selectOccurrenceEvent(db, reference) : null;
+        await updateOccurrence(db, { ...edit, event: { ...event, completed: stored?.completed ?? event.completed } });
+    });
 }

@@ -48,7 +48,8 @@ export function EventEditor({ target, onSaved, onDuplicate, onClose }: EventEdit
         const scope = occurrenceKey === null ? "all" : await requestScope("save", scopes);
         // A rejection keeps the form open with its values.
         if (scope === null) throw new Error("The scope prompt was dismissed");
-        await saveOccurrence.mutateAsync({ event, occurrenceKey, scope });
+        const keepsCompletion = event.completed === loaded.completed;
+        await saveOccurrence.mutateAsync({ event, occurrenceKey, scope, keepsCompletion });
     }
 
     async function submitEvent(event: CalendarEvent): Promise<void> {
