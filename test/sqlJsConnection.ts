@@ -8,11 +8,19 @@ const sqlJsModule = initSqlJs();
 export class SqlJsConnection implements SqlConnection {
     /** While set, each statement that matches fails as it would on a full disk. */
     failingStatements: RegExp | undefined;
+    /** The number of INSERT, UPDATE and DELETE statements so far. */
+    writeCount = 0;
+    /** Later write statements fail as they would on a full disk. */
+    maxWriteCount = Infinity;
 
     constructor(readonly sqlite: Database) {}
 
     async execute(sql: string, parameters: SqlValue[] = []) {
-        if (this.failingStatements?.test(sql)) throw new Error("database or disk is full");
+        const isWrite = /^\s*(insert|update|delete)\b/i.test(sql);
+        if (this.failingStatements?.test(sql) || (isWrite && this.writeCount >= this.maxWriteCount)) {
+            throw new Error("database or disk is full");
+        }
+        if (isWrite) this.writeCount += 1;
         const statement = this.sqlite.prepare(sql, parameters);
         try {
             const rows: SqlValue[][] = [];
