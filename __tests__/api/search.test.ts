@@ -41,6 +41,8 @@ describe("matching", () => {
         ["*", ["[draft] *plan*"]],
         ["[draft]", ["[draft] *plan*"]],
         ["'", ["it's fine"]],
+        ["it’s", ["it's fine"]],
+        ["ＯＦＦsite", ["Offsite"]],
         ["übERGABE", ["Übergabe"]],
         ["встреча", ["Встреча"]],
         ["预算", ["季度预算评审"]],
