@@ -38,7 +38,9 @@ export function isSessionDue(session: PomodoroSession, now: Date): boolean {
 export function getTimerPhase(session: PomodoroSession | null, now: Date): TimerPhase {
     if (session === null || session.state === "abandoned") return "idle";
     if (session.state !== "completed" && !isSessionDue(session, now)) return session.state;
-    return getRemainingMs(getBreakCountdown(session), now) > 0 ? "break" : "idle";
+    // A completed session ends in the future if the clock has been set back since.
+    const hasFocusEnded = getRemainingMs(getFocusCountdown(session), now) === 0;
+    return hasFocusEnded && getRemainingMs(getBreakCountdown(session), now) > 0 ? "break" : "idle";
 }
 
 /** Returns what the timer shows in `phase`. An idle timer shows `focusMin`, the length of the next session. */
