@@ -1,4 +1,4 @@
-import { count, desc } from "drizzle-orm";
+import { desc } from "drizzle-orm";
 
 import { breathingLogSchema, type BreathingLog, type BreathingPattern } from "@/utils/breathing";
 import type { DateRange } from "@/utils/periods";
@@ -15,11 +15,8 @@ export async function saveBreathingLog({ database }: Services, input: BreathingL
     );
 }
 
-export async function countBreathingLogs({ database }: Services, range: DateRange): Promise<number> {
-    const row = await database.read((db) =>
-        db.select({ logCount: count() }).from(breathingLogs).where(isInRange(breathingLogs.at, range)).get(),
-    );
-    return row?.logCount ?? 0;
+export function countBreathingLogs({ database }: Services, range: DateRange): Promise<number> {
+    return database.read((db) => db.$count(breathingLogs, isInRange(breathingLogs.at, range)));
 }
 
 /** Returns the pattern of the latest log, or null if there is none. */

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 
-import { getReviewRange, type Review, type ReviewDays } from "@/utils/review";
+import { getDaySpanRange } from "@/utils/periods";
+import type { Review, ReviewDays } from "@/utils/review";
 
 import { isAchievedInRange } from "./achievements";
 import { isInRange } from "./database/queries";
@@ -11,7 +12,7 @@ import type { Services } from "./services";
 
 /** Returns the records of `days`, oldest first. */
 export function getReview({ database }: Services, days: ReviewDays): Promise<Review> {
-    const range = getReviewRange(days);
+    const range = getDaySpanRange(days.firstDay, days.lastDay);
     return database.read(async (db) => ({
         ...days,
         achievements: await db

@@ -4,31 +4,13 @@ import { startOfDay } from "date-fns/startOfDay";
 import { MINUTES_PER_DAY, MINUTE_MS } from "@/constants/time";
 
 import type { BreakSettings } from "./microBreaks";
-import { type DateRange, getPeriodRange, padNumber, shiftPeriod } from "./periods";
+import { type DateRange, getPeriodRange, shiftPeriod } from "./periods";
+import { parseMinuteOfDay, setMinuteOfDay } from "./timeOfDay";
 
 /** The sparsest schedule, one break a week, fills the notification limit within this many days. */
 const MAX_LOOKAHEAD_DAYS = 400;
 
 export type BreakSchedule = Pick<BreakSettings, "intervalMin" | "fromTime" | "toTime" | "weekdays" | "pausedUntil">;
-
-function parseMinuteOfDay(timeOfDay: string): number {
-    return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
-}
-
-/** Returns the local time of `date` as "HH:mm". */
-export function getTimeOfDay(date: Date): string {
-    return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
-}
-
-/** Returns the instant at the local time `timeOfDay` ("HH:mm") on the date of `day`. */
-function setTimeOfDay(day: Date, timeOfDay: string): Date {
-    return new Date(day.getFullYear(), day.getMonth(), day.getDate(), 0, parseMinuteOfDay(timeOfDay));
-}
-
-/** Returns `timeOfDay` ("HH:mm") on a day without a clock change, for a time picker or a formatter. */
-export function parseTimeOfDay(timeOfDay: string): Date {
-    return setTimeOfDay(new Date(2026, 0, 15), timeOfDay);
-}
 
 /** Returns the wall-clock length of the active window. */
 export function getWindowMin({ fromTime, toTime }: { fromTime: string; toTime: string }): number {
@@ -39,9 +21,10 @@ export function getWindowMin({ fromTime, toTime }: { fromTime: string; toTime: s
 /** Returns the window that opens on `day`, if any. A pause covers a whole window, also its part after midnight. */
 function getActiveWindow({ fromTime, toTime, weekdays, pausedUntil }: BreakSchedule, day: Date): DateRange | null {
     if (!weekdays.includes(getISODay(day))) return null;
-    const start = setTimeOfDay(day, fromTime);
+    const start = setMinuteOfDay(day, parseMinuteOfDay(fromTime));
     if (pausedUntil !== null && start < new Date(pausedUntil)) return null;
-    return { start, end: setTimeOfDay(toTime > fromTime ? day : shiftPeriod("day", day, 1), toTime) };
+    const endDay = toTime > fromTime ? day : shiftPeriod("day", day, 1);
+    return { start, end: setMinuteOfDay(endDay, parseMinuteOfDay(toTime)) };
 }
 
 interface BreakTimeQuery {

@@ -2,8 +2,7 @@ import { DAY_MS } from "@/constants/time";
 
 import type { CalendarEvent, EventTimes, OccurrenceFilter } from "./events";
 import { getEndOffset } from "./eventTimes";
-import { type DateRange, getPeriodRange } from "./periods";
-import { getLastInstant } from "./timelineLayout";
+import { type DateRange, getLastInstant, getPeriodRange } from "./periods";
 
 export const CALENDAR_VIEWS = ["month", "week", "day"] as const;
 

@@ -6,8 +6,8 @@ import { MINUTES_PER_DAY, MINUTE_MS } from "@/constants/time";
 import { getReminderOffset } from "./eventReminders";
 import { type EventTimes, getOccurrenceRange, type Occurrence } from "./events";
 import type { Formatter } from "./formatter";
-import { getPeriodRange } from "./periods";
-import { FIXED_OFFSET_DAY, getLastInstant, setMinuteOfDay } from "./timelineLayout";
+import { getPeriodRange, getLastInstant } from "./periods";
+import { FIXED_OFFSET_DAY, setMinuteOfDay } from "./timeOfDay";
 
 function formatMinuteOfDay(minuteOfDay: number, { formatTime }: Formatter): string {
     return formatTime(setMinuteOfDay(FIXED_OFFSET_DAY, minuteOfDay));

@@ -5,8 +5,8 @@ import { MINUTES_PER_DAY } from "@/constants/time";
 
 import { type CalendarEvent, EVENT_DEFAULTS, type EventTimes, getOccurrenceRange } from "./events";
 import { createId } from "./ids";
-import { getDayKey, parseDayKey } from "./periods";
-import { getLastInstant, getMinuteOfDay, setMinuteOfDay } from "./timelineLayout";
+import { getDayKey, parseDayKey, getLastInstant } from "./periods";
+import { getMinuteOfDay, setMinuteOfDay } from "./timeOfDay";
 
 /** New events start on a multiple of this many minutes. */
 export const SLOT_MIN = 30;

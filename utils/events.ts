@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { idSchema, longTextSchema, reportIssue, titleSchema, dayKeySchema, instantSchema } from "./fieldSchemas";
-import { type DateRange, getPeriodRange, parseDayKey } from "./periods";
+import { type DateRange, getDaySpanRange } from "./periods";
 import { findRuleProblem } from "./recurrenceRule";
 import { isValidTimeZone } from "./timeZones";
 
@@ -37,6 +37,8 @@ const eventFieldsSchema = z.object({
     sound: z.boolean(),
     vibrate: z.boolean(),
     notes: longTextSchema,
+    /** The part of `notes` that a calendar file supplied. The next import replaces only this part. */
+    importedNotes: longTextSchema,
     /** Unused on a series, whose occurrences each have a status. */
     completed: z.boolean(),
     /** An RFC 5545 RRULE value. It makes the event a series. */
@@ -56,7 +58,7 @@ const eventFieldsSchema = z.object({
 /** A single event, a series or an override. */
 export type CalendarEvent = z.infer<typeof eventFieldsSchema>;
 /** The fields that lists and reminders read. */
-export type EventSummary = Omit<CalendarEvent, "notes" | "uid">;
+export type EventSummary = Omit<CalendarEvent, "notes" | "importedNotes" | "uid">;
 export type EventCategory = CalendarEvent["category"];
 export type EventPriority = CalendarEvent["priority"];
 export type EventTimes = Pick<CalendarEvent, "allDay" | "start" | "end">;
@@ -117,6 +119,7 @@ export const EVENT_DEFAULTS: Omit<CalendarEvent, "id" | "title" | "start" | "end
     sound: true,
     vibrate: true,
     notes: "",
+    importedNotes: "",
     completed: false,
     recurrenceRule: null,
     uid: null,
@@ -132,7 +135,7 @@ export function isSeries<Event extends Pick<CalendarEvent, "recurrenceRule">>(
 
 /** Returns an open copy of `event` that has no link to its series or its calendar file. */
 export function duplicateEvent(event: CalendarEvent, id: string): CalendarEvent {
-    return { ...event, id, completed: false, uid: null, seriesId: null, recurrenceId: null };
+    return { ...event, id, completed: false, importedNotes: "", uid: null, seriesId: null, recurrenceId: null };
 }
 
 /** Returns the occurrence that a stored event stands for; for a series, its first. */
@@ -149,8 +152,7 @@ export function getOccurrenceId({ eventId, occurrenceKey }: OccurrenceReference)
 
 /** An all-day occurrence covers whole days in the device's zone. */
 export function getOccurrenceRange({ allDay, start, end }: EventTimes): DateRange {
-    if (!allDay) return { start: new Date(start), end: new Date(end) };
-    return { start: parseDayKey(start), end: getPeriodRange("day", parseDayKey(end)).end };
+    return allDay ? getDaySpanRange(start, end) : { start: new Date(start), end: new Date(end) };
 }
 
 /** An occurrence without duration belongs to the range that contains its start. */

@@ -4,7 +4,7 @@ import { getOccurrenceRange, type Occurrence } from "./events";
 import type { Formatter } from "./formatter";
 import { type ChecklistItem, createChecklistItem, type VacationDates, vacationDatesSchema } from "./handover";
 import { createId } from "./ids";
-import { type DateRange, getPeriodRange, parseDayKey } from "./periods";
+import { type DateRange, getDaySpanRange } from "./periods";
 
 /** The first occurrence of an event during a vacation, and how many it has in that time. */
 export type VacationEvent = Occurrence & { occurrenceCount: number };
@@ -13,7 +13,7 @@ export type VacationEvent = Occurrence & { occurrenceCount: number };
 export function getVacationRange(dates: VacationDates): DateRange | null {
     const { startDate, endDate } = dates;
     if (startDate === null || endDate === null || !vacationDatesSchema.safeParse(dates).success) return null;
-    return { start: parseDayKey(startDate), end: getPeriodRange("day", parseDayKey(endDate)).end };
+    return getDaySpanRange(startDate, endDate);
 }
 
 /** Reduces the open occurrences of each series to one entry. `occurrences` must be sorted by start. */

@@ -57,6 +57,16 @@ export function getPeriodRange(period: Period, date: Date): DateRange {
     return { start, end: START_OF_PERIOD[period](shiftPeriod(period, start, 1)) };
 }
 
+/** Returns the range that covers the local days from the day key `firstDay` to `lastDay`, both included. */
+export function getDaySpanRange(firstDay: string, lastDay: string): DateRange {
+    return { start: parseDayKey(firstDay), end: getPeriodRange("day", parseDayKey(lastDay)).end };
+}
+
+/** Returns the last instant inside `range`, or its start if it is empty. */
+export function getLastInstant({ start, end }: DateRange): Date {
+    return new Date(Math.max(start.getTime(), end.getTime() - 1));
+}
+
 /** Returns the first instant of each local day that `range` overlaps. */
 export function listDays(range: DateRange): Date[] {
     const days: Date[] = [];

@@ -34,7 +34,7 @@ function sumField(sessions: FinishedSession[], fieldName: "actualMin" | "distrac
     return sessions.reduce((total, session) => total + session[fieldName], 0);
 }
 
-/** Rates are per hour of focus, so that sessions abandoned early do not make their part of the day look calm. */
+/** Rates are per hour of focus, so that sessions abandoned early do not lower the rate of their part of the day. */
 function calculateDayPartRates(sessions: FinishedSession[]): DayPartRate[] {
     const sessionsByDayPart = groupItems(sessions, ({ start }) => getDayPart(new Date(start)));
     return DAY_PARTS.flatMap((dayPart) => {

@@ -5,23 +5,22 @@ import { startOfDay } from "date-fns/startOfDay";
 import { MAX_TITLE_LENGTH } from "@/constants/limits";
 import { DAYS_PER_WEEK } from "@/constants/time";
 
+import { type DatePhrase, findDatePhrases, hasDay } from "./quickAdd/datePhrases";
 import {
-    type DatePhrase,
-    findDatePhrases,
     getPhraseDurationMin,
     getPhraseMinuteOfDay,
     getRelativeOffsetMin,
-    hasDay,
     hasTime,
     isDuration,
     isRelativeTime,
-} from "./datePhrases";
+} from "./quickAdd/phraseTimes";
 import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
 import { type CalendarEvent, EVENT_DEFAULTS, type EventCategory, type EventTimes } from "./events";
-import { findRepeatPhrase } from "./repeatPhrases";
+import { normalizeEntry } from "./quickAdd/normalization";
+import { findRepeatPhrase } from "./quickAdd/repeatPhrases";
 import { buildRecurrenceRule } from "./repeatSettings";
 import { alignSeries } from "./seriesEdits";
-import { setMinuteOfDay } from "./timelineLayout";
+import { setMinuteOfDay } from "./timeOfDay";
 
 /** Longer text cannot leave a valid title, so it is not parsed. */
 const MAX_PARSED_LENGTH = 2 * MAX_TITLE_LENGTH;
@@ -29,9 +28,9 @@ const MAX_PARSED_LENGTH = 2 * MAX_TITLE_LENGTH;
 /** The first match in the title preselects the category. */
 const CATEGORY_PATTERNS: [RegExp, EventCategory][] = [
     [/\b(?:meeting|call|sync|review|interview)\b|会|面试|评审/i, "meeting"],
-    [/\b(?:lunch|coffee|break|walk|nap)\b|午[饭餐休]|咖啡|休息|散步/i, "break"],
+    [/\b(?:breakfast|lunch|coffee|break|walk|nap)\b|[早吃]饭|早餐|午[饭餐休]|咖啡|休息|散步/i, "break"],
     [
-        /\b(?:dinner|gym|yoga|doctor|dentist|birthday|holiday|family)\b|晚[饭餐]|健身|跑步|医|体检|生日|休假/i,
+        /\b(?:dinner|gym|yoga|doctor|dentist|birthday|holiday|vacation|party|hike|family)\b|晚[饭餐]|健身|跑步|爬山|电影|医|看牙|体检|生日|休假/i,
         "personal",
     ],
     [/\b(?:course|class|study|learn|training|webinar)\b|课|学习|培训|读书/i, "learning"],
@@ -39,7 +38,8 @@ const CATEGORY_PATTERNS: [RegExp, EventCategory][] = [
 ];
 const CHINESE_DURATION_PATTERN =
     /(?<![\d.:：个十])(?:\d{1,3}|[半一两三四五六七八九])个?(?:小时|分钟)(?![之以过]?[后内])/;
-const TRAILING_PREPOSITION_PATTERN = /(?:\b(?:on|at|by|from)|[在于])\s*$/i;
+const TRAILING_PREPOSITION_PATTERN = /(?:\b(?:on|at|by|from)(?: the)?|[在于])\s*$/i;
+const ALL_DAY_PATTERN = /\ball[ -]day\b|全天/i;
 const OUTER_PUNCTUATION_PATTERN = /^[\s,，、:：–-]+|[\s,，、:：@–-]+$/g;
 
 export interface QuickAddContext {
@@ -110,7 +110,7 @@ function extractTimes(text: string, durationMin: number | undefined, context: Qu
     const value = durationMin
         ? createTimedTimes(getDefaultStart(firstDay, context.now), durationMin)
         : createAllDayTimes(firstDay, dayPhrase?.end?.date() ?? firstDay);
-    return { value, remainingText };
+    return { value, remainingText: remainingText.replace(ALL_DAY_PATTERN, " ") };
 }
 
 /** Reads an event from English or Chinese `text`. Whatever is not its day, time, duration or repetition is its title. */
@@ -119,7 +119,7 @@ export function parseQuickAdd(text: string, context: QuickAddContext): CalendarE
     if (text.length > MAX_PARSED_LENGTH)
         return { ...createEventDraft(createAllDayTimes(defaultDay, defaultDay), timeZone), title: text };
 
-    const normalizedText = text.replace(/[０-９]/g, (digit) => digit.normalize("NFKC")).replace(/\s+/g, " ");
+    const normalizedText = normalizeEntry(text);
     const repeat = findRepeatPhrase(normalizedText);
     const duration = extractDurationMin(repeat ? normalizedText.replace(repeat.text, " ") : normalizedText, context);
     const times = extractTimes(duration.remainingText, duration.value, context);

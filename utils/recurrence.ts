@@ -11,7 +11,7 @@ import {
     type SeriesTiming,
 } from "./events";
 import { formatEventTime, getEndOffset, getSeriesZone, getStartWallTime, type TimeRange } from "./eventTimes";
-import { type DateRange, getDayKey, parseDayKey } from "./periods";
+import { type DateRange, getDayKey, getLastInstant, parseDayKey } from "./periods";
 import { parseRule, type RecurrenceRule } from "./recurrenceRule";
 import { listSeriesStarts } from "./series";
 import { toInstant } from "./timeZones";
@@ -31,7 +31,7 @@ export function toOccurrence(event: EventSummary): Occurrence {
 }
 
 function getLastDayKey(range: DateRange): string {
-    return getDayKey(new Date(range.end.getTime() - 1));
+    return getDayKey(getLastInstant(range));
 }
 
 /** Returns `overlapsRange` for many events: it compares their times as text instead of parsing them. */

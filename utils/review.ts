@@ -7,7 +7,7 @@ import type { TFunction } from "i18next";
 import { type Achievement, ACHIEVEMENT_TAGS } from "./achievements";
 import type { Bookmark } from "./bookmarks";
 import type { Formatter } from "./formatter";
-import { type DateRange, getDayKey, getPeriodRange, parseDayKey } from "./periods";
+import { getDayKey, parseDayKey } from "./periods";
 
 export const REVIEW_PRESETS = ["thisMonth", "thisQuarter", "thisYear", "lastYear"] as const;
 
@@ -35,10 +35,6 @@ const START_OF_PRESET = {
 export function getPresetDays(preset: ReviewPreset, today: Date): ReviewDays {
     const lastDay = preset === "lastYear" ? addDays(startOfYear(today), -1) : today;
     return { firstDay: getDayKey(START_OF_PRESET[preset](lastDay)), lastDay: getDayKey(lastDay) };
-}
-
-export function getReviewRange({ firstDay, lastDay }: ReviewDays): DateRange {
-    return { start: parseDayKey(firstDay), end: getPeriodRange("day", parseDayKey(lastDay)).end };
 }
 
 export function isReviewEmpty({ achievements, focusMin, learnedBookmarks }: Review): boolean {

@@ -2,10 +2,8 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import { MINUTES_PER_DAY } from "@/constants/time";
 
-import { type DateRange, getPeriodRange } from "./periods";
-
-/** A day without a daylight-saving change, for calculations that concern only a time of day. */
-export const FIXED_OFFSET_DAY = new Date(2024, 0, 15);
+import { type DateRange, getLastInstant, getPeriodRange } from "./periods";
+import { getMinuteOfDay } from "./timeOfDay";
 
 /** A shorter block could not show its title and checkbox. */
 const MIN_BLOCK_MIN = 30;
@@ -42,20 +40,6 @@ function assignLanes<Item>(intervals: Interval<Item>[]): Placement<Item>[] {
         laneIndex,
         laneCount: clusterLanes.length,
     }));
-}
-
-/** Returns wall-clock minutes, so that a block lines up with its hour label on a daylight-saving day. */
-export function getMinuteOfDay(date: Date): number {
-    return date.getHours() * 60 + date.getMinutes();
-}
-
-export function setMinuteOfDay(day: Date, minuteOfDay: number): Date {
-    return new Date(day.getFullYear(), day.getMonth(), day.getDate(), 0, minuteOfDay);
-}
-
-/** Returns the last instant inside `range`, or its start if it is empty. */
-export function getLastInstant({ start, end }: DateRange): Date {
-    return new Date(Math.max(start.getTime(), end.getTime() - 1));
 }
 
 /** Lays out `items`, which must overlap `day`, as vertical blocks clipped to that day. */

@@ -35,6 +35,10 @@ async function getReference(index) {
     return { eventId, occurrenceKey };
 }
 
+async function getNotes(index) {
+    return (await getOccurrenceEvent(services, await getReference(index))).notes;
+}
+
 async function completeOccurrence(index) {
     await setOccurrenceCompleted(services, { ...(await getReference(index)), completed: true });
 }
@@ -137,7 +141,55 @@ describe("what the user set", () => {
 
         await importComponents(buildVevent("DESCRIPTION:Agenda"));
 
-        expect((await getOccurrenceEvent(services, await getReference(0))).notes).toBe("Agenda\nAsk about hiring");
+        expect(await getNotes(0)).toBe("Agenda\nAsk about hiring");
+    });
+
+    test.each([
+        ["Room 1", "Room 2", "Room 2"],
+        ["Room 1", "", ""],
+        ["Room 1\nAsk about hiring", "Room 2", "Room 2\n\nAsk about hiring"],
+        ["Room 1, second floor", "Room 2", "Room 2\n\nRoom 1, second floor"],
+        ["Ask about hiring", "Room 1", "Ask about hiring"],
+    ])(
+        "the notes %j and a description changed from Room 1 to %j give %j",
+        async (notes, description, expectedNotes) => {
+            await importComponents(buildVevent("DESCRIPTION:Room 1"));
+            await editOccurrence(0, { notes });
+
+            await importComponents(buildVevent(`DESCRIPTION:${description}`));
+
+            expect(await getNotes(0)).toBe(expectedNotes);
+        },
+    );
+
+    test.each(["this", "following", "all"])(
+        "notes added with the scope %s survive two changes of the description",
+        async (scope) => {
+            await importComponents(buildVevent(WEEKLY_RULE, "DESCRIPTION:Room 1"));
+            await editOccurrence(1, { notes: "Room 1\nAsk about hiring" }, scope);
+
+            await importComponents(buildVevent(WEEKLY_RULE, "DESCRIPTION:Room 2"));
+            await importComponents(buildVevent(WEEKLY_RULE, "DESCRIPTION:Room 3"));
+
+            expect(await getNotes(1)).toBe("Room 3\n\nAsk about hiring");
+        },
+    );
+
+    test("notes from a file that this app wrote survive a changed description", async () => {
+        await importComponents(buildVevent("DESCRIPTION:Ask about hiring", "X-WORTHWHILE-CATEGORY:MEETING"));
+
+        await importComponents(buildVevent("DESCRIPTION:Room 2"));
+
+        expect(await getNotes(0)).toBe("Room 2\n\nAsk about hiring");
+    });
+
+    test("a description of 20,000 characters is shortened to keep the user's notes", async () => {
+        await importComponents(buildVevent());
+        await editOccurrence(0, { notes: "Hiring" });
+
+        await importComponents(buildVevent(`DESCRIPTION:${"a".repeat(20_000)}`));
+
+        expect(await getNotes(0)).toBe(`${"a".repeat(19_991)}…\n\nHiring`);
     });
 
     test.each([

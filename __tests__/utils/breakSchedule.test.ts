@@ -2,7 +2,8 @@ import fc from "fast-check";
 
 import { LOCALES } from "@/test/fakeDevice";
 import { setTimeZone, TIME_ZONES } from "@/test/timeZones";
-import { getTimeOfDay, listBreakTimes } from "@/utils/breakSchedule";
+import { listBreakTimes } from "@/utils/breakSchedule";
+import { getTimeOfDay } from "@/utils/timeOfDay";
 import { createFormatter } from "@/utils/formatter";
 import { I18N_INSTANCES } from "@/utils/i18n";
 import { breakSettingsSchema, createDefaultBreakSettings } from "@/utils/microBreaks";

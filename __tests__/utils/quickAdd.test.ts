@@ -42,6 +42,18 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
         ["后天下午两点半面试", "面试", "03-14 14:30", "03-14 15:30"],
         ["明晚 聚餐", "聚餐", "03-13 19:00", "03-13 20:00"],
         ["半小时后 打电话", "打电话", "03-12 10:20", "03-12 11:20"],
+        ["Breakfast tomorrow at 6", "Breakfast", "03-13 06:00", "03-13 07:00"],
+        ["Deploy Monday midnight", "Deploy", "03-16 00:00", "03-16 01:00"],
+        ["Shift noon to midnight", "Shift", "03-12 12:00", "03-13 00:00"],
+        ["Report on the 20th at 3pm", "Report", "03-20 15:00", "03-20 16:00"],
+        ["Meet on the 3rd floor 2pm", "Meet on the 3rd floor", "03-12 14:00", "03-12 15:00"],
+        ["今晚12点 上线", "上线", "03-13 00:00", "03-13 01:00"],
+        ["明天3点一刻 电话", "电话", "03-13 15:15", "03-13 16:15"],
+        ["明天3点 二面", "二面", "03-13 15:00", "03-13 16:00"],
+        ["明天10点 15楼开会", "15楼开会", "03-13 10:00", "03-13 11:00"],
+        ["3号会议室 10点", "3号会议室", "03-12 10:00", "03-12 11:00"],
+        ["15号下午一点 开会", "开会", "03-15 13:00", "03-15 14:00"],
+        ["下下周一上午10点 发布", "发布", "03-22 10:00", "03-22 11:00"],
         ["周会 tomorrow 3pm", "周会", "03-13 15:00", "03-13 16:00"],
     ])("%j is read as a timed event", (text, ...expected) => {
         expect(summarizeEvent(parseText(text))).toEqual(expected);
@@ -57,6 +69,18 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
         ["Read 10 pages", "Read 10 pages", "03-12", "03-12"],
         ["明天 交报告", "交报告", "03-13", "03-13"],
         ["3月15号到3月17号 出差", "出差", "03-15", "03-17"],
+        ["Pay rent on the 1st", "Pay rent", "04-01", "04-01"],
+        ["Report on the 20th of April", "Report", "04-20", "04-20"],
+        ["Release 3.10 on Monday", "Release 3.10", "03-15", "03-15"],
+        ["Holiday tomorrow all day", "Holiday", "03-13", "03-13"],
+        ["15号交房租", "交房租", "03-15", "03-15"],
+        ["下个月25号 发工资", "发工资", "04-25", "04-25"],
+        ["月底 报销", "报销", "03-31", "03-31"],
+        ["周末爬山", "爬山", "03-13", "03-13"],
+        ["周一 周末值班安排", "周末值班安排", "03-15", "03-15"],
+        ["周三 月度复盘", "月度复盘", "03-17", "03-17"],
+        ["4月22日到26日 休假", "休假", "04-22", "04-26"],
+        ["明天 优化一点性能", "优化一点性能", "03-13", "03-13"],
     ])("%j has no time and is read as an all-day event", (text, ...expected) => {
         expect(summarizeEvent(parseText(text))).toEqual(expected);
     });
@@ -104,6 +128,11 @@ test.each([
     ["每周一、三 10:00 Sync", "FREQ=WEEKLY;BYDAY=MO,WE", "2027-03-15T10:00:00.000Z"],
     ["每周一三点 Sync", "FREQ=WEEKLY;BYDAY=MO", "2027-03-15T15:00:00.000Z"],
     ["每天下午3点 Sync", "FREQ=DAILY", "2027-03-12T15:00:00.000Z"],
+    ["Sync every other Monday 4pm", "FREQ=WEEKLY;INTERVAL=2;BYDAY=MO", "2027-03-15T16:00:00.000Z"],
+    ["Sync on Tuesdays and Thursdays 9am", "FREQ=WEEKLY;BYDAY=TU,TH", "2027-03-16T09:00:00.000Z"],
+    ["Sync daily 10:15", "FREQ=DAILY", "2027-03-12T10:15:00.000Z"],
+    ["Sync every month on the 1st", "FREQ=MONTHLY;BYMONTHDAY=1", "2027-04-01"],
+    ["每月1号 Sync", "FREQ=MONTHLY;BYMONTHDAY=1", "2027-04-01"],
 ])("%j repeats", (text, recurrenceRule, start) => {
     expect(parseText(text)).toMatchObject({ title: "Sync", recurrenceRule, start });
 });

@@ -21,17 +21,15 @@ export function isInRange(column: SQLiteColumn, range: DateRange): SQL {
     return sql`(${gte(column, range.start.toISOString())} and ${lt(column, range.end.toISOString())})`;
 }
 
-/** Inserts any number of rows in batches, and reports the running total to `onProgress` after each batch. */
+/** Inserts any number of rows in batches. */
 export async function insertRows<Table extends SQLiteTable>(
     db: Executor,
     table: Table,
     rows: SQLiteInsertValue<Table>[],
-    onProgress?: (insertedCount: number) => void,
 ): Promise<void> {
     const batchSize = Math.floor(MAX_PARAMETERS_PER_INSERT / Object.keys(getTableColumns(table)).length);
     for (let offset = 0; offset < rows.length; offset += batchSize) {
         const batch = rows.slice(offset, offset + batchSize);
         await db.insert(table).values(batch);
-        onProgress?.(offset + batch.length);
     }
 }

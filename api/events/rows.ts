@@ -34,16 +34,11 @@ export async function selectEvent(db: Executor, id: string): Promise<CalendarEve
     return (await selectEvents(db, eq(events.id, id)))[0];
 }
 
-/** Inserts or replaces validated events in batches, and reports the running total to `onProgress` after each. */
-export async function upsertEvents(
-    db: Executor,
-    eventList: CalendarEvent[],
-    onProgress?: (writtenCount: number) => void,
-): Promise<void> {
+/** Inserts or replaces validated events in batches. */
+export async function upsertEvents(db: Executor, eventList: CalendarEvent[]): Promise<void> {
     for (let offset = 0; offset < eventList.length; offset += EVENT_BATCH_SIZE) {
         const rows = eventList.slice(offset, offset + EVENT_BATCH_SIZE).map(toEventRow);
         await db.insert(events).values(rows).onConflictDoUpdate({ target: events.id, set: INSERTED_VALUES });
-        onProgress?.(offset + rows.length);
     }
 }
 

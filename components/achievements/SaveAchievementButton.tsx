@@ -20,7 +20,9 @@ export function SaveAchievementButton({ frogId, title, date }: CompletedFrog): R
                 icon={TrophyIcon}
                 variant="accent"
                 label={t("achievements.frog.open", { title })}
-                onPress={() => router.push({ pathname: "/achievements", params: { achievementId: achievement.id } })}
+                onPress={() =>
+                    router.navigate({ pathname: "/achievements", params: { achievementId: achievement.id } })
+                }
             />
         );
     }

@@ -8,7 +8,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
-import { containsChinese } from "@/utils/datePhrases";
+import { containsChinese } from "@/utils/chineseText";
 import { describeHours } from "@/utils/eventDescriptions";
 import type { Occurrence } from "@/utils/events";
 

@@ -49,7 +49,7 @@ export function CalendarActions({ selectedDay, onSelectDay, onEditFilter }: Cale
                     {
                         icon: DownloadSimpleIcon,
                         label: t("calendar.import"),
-                        onPress: () => router.push("/calendar-import"),
+                        onPress: () => router.navigate("/calendar-import"),
                     },
                     { icon: ExportIcon, label: t("calendar.export"), onPress: () => exportCalendar.mutate() },
                 ]}

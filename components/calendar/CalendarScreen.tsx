@@ -11,7 +11,7 @@ import { createEventDraft, createTimedTimes, getDefaultStart } from "@/utils/eve
 import { type CalendarEvent, getOccurrenceRange, overlapsRange } from "@/utils/events";
 import { createId } from "@/utils/ids";
 import { getPeriodRange, type Period, shiftPeriod } from "@/utils/periods";
-import { setMinuteOfDay } from "@/utils/timelineLayout";
+import { setMinuteOfDay } from "@/utils/timeOfDay";
 
 import { CalendarActions } from "./CalendarActions";
 import { FilterSheet, FilterSummary } from "./CalendarFilters";

@@ -10,7 +10,8 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { SLOT_MIN } from "@/utils/eventDrafts";
 import { getOccurrenceId, getOccurrenceRange, type Occurrence } from "@/utils/events";
-import { getMinuteOfDay, layOutBlocks } from "@/utils/timelineLayout";
+import { layOutBlocks } from "@/utils/timelineLayout";
+import { getMinuteOfDay } from "@/utils/timeOfDay";
 
 import { type BlockLayout, EventBlock } from "./EventBlock";
 import { MINUTE_HEIGHT } from "./gridMetrics";

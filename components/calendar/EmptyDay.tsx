@@ -36,7 +36,7 @@ export function EmptyDay({ isFiltered, isMonthEmpty, onCreate }: EmptyDayProps):
                     <Button
                         variant="secondary"
                         label={t("calendar.empty.import")}
-                        onPress={() => router.push("/calendar-import")}
+                        onPress={() => router.navigate("/calendar-import")}
                     />
                 )}
             </Row>

@@ -24,11 +24,11 @@ interface EventMenuProps extends EditorPartProps {
 function openMeetingCost(event: CalendarEvent): void {
     const duration = event.allDay ? {} : { minutes: getEndOffset(event) / MINUTE_MS };
     const repetition = isSeries(event) ? { timesPerYear: countOccurrencesPerYear(event) } : {};
-    router.push({ pathname: "/meeting-cost", params: { title: event.title, ...duration, ...repetition } });
+    router.navigate({ pathname: "/meeting-cost", params: { title: event.title, ...duration, ...repetition } });
 }
 
 function openPomodoro({ eventId, occurrenceKey }: OccurrenceReference): void {
-    router.push({ pathname: "/pomodoro", params: { eventId, occurrenceKey: occurrenceKey ?? undefined } });
+    router.navigate({ pathname: "/pomodoro", params: { eventId, occurrenceKey: occurrenceKey ?? undefined } });
 }
 
 export function EventMenu({ form, target, reference, onDuplicate }: EventMenuProps): ReactElement {

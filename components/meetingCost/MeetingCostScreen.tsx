@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useRoute } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +15,8 @@ const DEFAULT_MEETING_MIN = 60;
 /** Starts from the calendar event in the route's parameters, else from the active timer, with the last logged rate. */
 export function MeetingCostScreen(): ReactElement {
     const { t } = useTranslation();
-    const { title = "", minutes, timesPerYear } = useLocalSearchParams();
+    // useLocalSearchParams would decode a percent sign in `title` a second time.
+    const { title = "", minutes, timesPerYear }: Record<string, unknown> = { ...useRoute().params };
     const { currency } = useSettings();
     const timerQuery = useMeetingTimer();
     const logsQuery = useMeetingLogs();
@@ -29,7 +30,7 @@ export function MeetingCostScreen(): ReactElement {
         );
     }
 
-    const resumesTimer = timer !== null && minutes === undefined;
+    const resumesTimer = timer !== null && title === "" && minutes === undefined;
     const initialValues = {
         title: String(title),
         attendees: undefined,

@@ -12,7 +12,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useClockValue } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSetBreaksEnabled, useSetBreaksPaused } from "@/hooks/useMicroBreaks";
-import { parseTimeOfDay } from "@/utils/breakSchedule";
+import { parseTimeOfDay } from "@/utils/timeOfDay";
 import type { BreakSettings } from "@/utils/microBreaks";
 import { describeWeekdays } from "@/utils/weekdays";
 

@@ -13,7 +13,7 @@ import { MultiSelectChips } from "@/components/ui/MultiSelectChips";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useUpdateBreakSettings } from "@/hooks/useMicroBreaks";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { getTimeOfDay, parseTimeOfDay } from "@/utils/breakSchedule";
+import { getTimeOfDay, parseTimeOfDay } from "@/utils/timeOfDay";
 import { type BreakSettings, breakSettingsSchema } from "@/utils/microBreaks";
 import { getWeekdayDate, ISO_WEEKDAYS } from "@/utils/weekdays";
 

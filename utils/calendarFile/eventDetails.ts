@@ -3,6 +3,7 @@ import { type CalendarEvent, EVENT_CATEGORIES, EVENT_DEFAULTS, type EventPriorit
 
 import { type Component, getKeyword, getText } from "./components";
 import { formatTextLine } from "./contentLines";
+import { shortenText } from "./shortenText";
 
 /** The fields that RFC 5545 has no property for. */
 export const EXTENSION_NAMES = {
@@ -30,19 +31,13 @@ const PRIORITIES_BY_LEVEL: EventPriority[] = [
 
 export type FileEventDetails = Pick<
     CalendarEvent,
-    "title" | "notes" | "category" | "priority" | "completed" | "sound" | "vibrate"
+    "title" | "notes" | "importedNotes" | "category" | "priority" | "completed" | "sound" | "vibrate"
 > & {
     /** False unless this app wrote the file; the user then chooses the category. */
     hasCategory: boolean;
     /** True if `notes` was shortened to MAX_TEXT_LENGTH. */
     hasLongNotes: boolean;
 };
-
-function shortenText(text: string, maxLength: number): string {
-    if (text.length <= maxLength) return text;
-    // The cut must not separate the two halves of a surrogate pair.
-    return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "")}…`;
-}
 
 /** Returns SUMMARY as one line of at most MAX_TITLE_LENGTH characters. */
 function toTitle(summary: string, defaultTitle: string): string {
@@ -68,9 +63,12 @@ export function readEventDetails(event: Component, defaultTitle: string): FileEv
     const notes = readNotes(event, summary);
     const categoryName = getKeyword(event, EXTENSION_NAMES.category).toLowerCase();
     const category = EVENT_CATEGORIES.find((name) => name === categoryName);
+    const shortenedNotes = shortenText(notes, MAX_TEXT_LENGTH);
     return {
         title: toTitle(summary, defaultTitle),
-        notes: shortenText(notes, MAX_TEXT_LENGTH),
+        notes: shortenedNotes,
+        // In a file that this app wrote, the description contains the user's own notes.
+        importedNotes: category === undefined ? shortenedNotes : "",
         category: category ?? EVENT_DEFAULTS.category,
         priority: PRIORITIES_BY_LEVEL[Number(getText(event, "PRIORITY"))] ?? EVENT_DEFAULTS.priority,
         completed: getKeyword(event, EXTENSION_NAMES.completed) === "TRUE",

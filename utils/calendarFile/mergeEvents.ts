@@ -12,6 +12,7 @@ import { hasOccurrenceKey } from "@/utils/recurrence";
 import { mapOccurrenceKey, type SeriesChange } from "@/utils/seriesEdits";
 import { createOverride, mapExceptions, type SeriesExceptions } from "@/utils/seriesExceptions";
 
+import { mergeNotes } from "./mergeNotes";
 import { indexStatuses, listStatusRows } from "./statuses";
 
 // Each list in this file holds the events of one UID: at most one main event, and any number with a `recurrenceId`.
@@ -35,8 +36,8 @@ function mergeEvent(imported: ExpandableEvent, stored: CalendarEvent | undefined
     if (!stored) return imported;
     const { id, uid, category, priority, completed, sound, vibrate } = stored;
     const reminderMin = imported.reminderMin ?? stored.reminderMin;
-    const notes = stored.notes.includes(imported.notes) ? stored.notes : imported.notes;
-    return { ...imported, id, uid, category, priority, completed, sound, vibrate, reminderMin, notes };
+    const notes = mergeNotes(imported, stored);
+    return { ...imported, id, uid, category, priority, completed, sound, vibrate, reminderMin, ...notes };
 }
 
 /** Returns the occurrence of `series` that a stored single event becomes. */
@@ -71,7 +72,9 @@ function mergeSeries(
     const overrides = [...indexOverrides(exceptions.overrides)].flatMap(([key, override]) => {
         if (statuses[key] === "cancelled") return [];
         if (hasOccurrenceKey(series, key)) {
-            const occurrence = { ...moveEvent(series, Date.parse(key)), notes: override.notes, statuses: undefined };
+            // An override that the file has as well receives its description in `mergeOverrides`.
+            const notes = importedKeys.has(key) ? override.importedNotes : series.importedNotes;
+            const occurrence = { ...moveEvent(series, Date.parse(key)), notes, statuses: undefined };
             return createOverride(series, key, mergeEvent(occurrence, override), override.id);
         }
         return override.completed || importedKeys.has(key) ? createOverride(series, key, override, override.id) : [];

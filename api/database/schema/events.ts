@@ -24,6 +24,7 @@ export const events = sqliteTable(
         uid: text(),
         seriesId: text(),
         recurrenceId: text(),
+        importedNotes: text().notNull(),
         durationClass: integer().notNull(),
         lastStart: text(),
         remindAt: text(),
