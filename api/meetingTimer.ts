@@ -44,10 +44,11 @@ export function startMeetingTimer({ database, clock }: Services, setup: MeetingS
 export function pauseMeetingTimer({ database, clock }: Services): Promise<void> {
     return database.write(async (db) => {
         const timer = await selectMeetingTimer(db);
-        if (timer)
+        if (timer) {
             await db
                 .update(meetingTimer)
                 .set({ elapsedMs: getElapsedMs(timer, clock.getCurrentTime()), runningSince: null });
+        }
     });
 }
 

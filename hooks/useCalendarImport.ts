@@ -79,9 +79,9 @@ export function useCalendarImport(): CalendarImport {
             setState({ step: "preview", preview: await previewCalendarFile(services, file, startProgress("reading")) });
         } catch (error) {
             if (error instanceof CancellationError) setState({ step: "start" });
-            else if (error instanceof CalendarFileError)
+            else if (error instanceof CalendarFileError) {
                 setState({ step: "start", refusal: { reason: error.reason, eventTitle: error.eventTitle, fileName } });
-            else setState({ step: "start", refusal: { reason: "unreadable" } });
+            } else setState({ step: "start", refusal: { reason: "unreadable" } });
         }
     }
 

@@ -26,8 +26,9 @@ export class FakeNotifier implements Notifier {
     }
 
     async scheduleNotification(notification: PlannedNotification) {
-        if (this.isDue(notification))
+        if (this.isDue(notification)) {
             throw new RangeError(`fireAt must be in the future, received ${notification.fireAt}`);
+        }
         if (!this.pendingById.has(notification.id) && this.pendingById.size >= MAX_PENDING_NOTIFICATIONS) {
             throw new RangeError(`At most ${MAX_PENDING_NOTIFICATIONS} notifications can be pending`);
         }

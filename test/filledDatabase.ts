@@ -10,8 +10,9 @@ import { createTestServices, type TestServices } from "./services";
 /** Returns services whose database has at least one row in every table. */
 export async function createFilledServices() {
     const services = await createTestServices();
-    for (const fileName of readdirSync("dev/sampleData"))
+    for (const fileName of readdirSync("dev/sampleData")) {
         await jest.requireActual(`@/dev/sampleData/${fileName}`).insertSampleData(services);
+    }
     await fetchRate(services, { base: "EUR", quote: "USD" });
     await startMeetingTimer(services, { title: "", attendees: 6, hourlyRate: 50, timesPerYear: 0 });
     await saveMessageDraft(services, { recipientLabel: "Team lead", body: "还没写完", coolMin: 10 });

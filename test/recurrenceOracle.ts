@@ -50,8 +50,9 @@ export function listOracleStarts(rule: OracleRule, start: Date, end: Date) {
     for (let day = new Date(start.getFullYear(), 0, -7, 12); day <= lastDay; day = addDays(day, 1)) {
         if (!matchesRule(rule, day, start)) continue;
         const periodNumber = getPeriodNumber(rule, day, start);
-        if (periodNumber % rule.INTERVAL === 0)
+        if (periodNumber % rule.INTERVAL === 0) {
             daysByPeriod.set(periodNumber, [...(daysByPeriod.get(periodNumber) ?? []), day]);
+        }
     }
     const position = rule.BYSETPOS;
     const repetitions = [...daysByPeriod.values()]

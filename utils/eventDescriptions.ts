@@ -75,7 +75,8 @@ export function describeReminder(
     if (reminderMin === null) return t("eventEditor.reminders.none");
     if (allDay) return describeAllDayReminder(reminderMin, t, formatter);
     if (reminderMin === 0) return t("eventEditor.reminders.atStart");
-    if (reminderMin % MINUTES_PER_DAY === 0)
+    if (reminderMin % MINUTES_PER_DAY === 0) {
         return t("eventEditor.reminders.daysBefore", { count: reminderMin / MINUTES_PER_DAY });
+    }
     return t("eventEditor.reminders.before", { duration: formatter.formatDuration(reminderMin) });
 }

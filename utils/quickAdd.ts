@@ -5,7 +5,10 @@ import { startOfDay } from "date-fns/startOfDay";
 import { MAX_TITLE_LENGTH } from "@/constants/limits";
 import { DAYS_PER_WEEK } from "@/constants/time";
 
+import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
+import { type CalendarEvent, EVENT_DEFAULTS, type EventCategory, type EventTimes } from "./events";
 import { type DatePhrase, findDatePhrases, hasDay } from "./quickAdd/datePhrases";
+import { normalizeEntry } from "./quickAdd/normalization";
 import {
     getPhraseDurationMin,
     getPhraseMinuteOfDay,
@@ -14,9 +17,6 @@ import {
     isDuration,
     isRelativeTime,
 } from "./quickAdd/phraseTimes";
-import { createAllDayTimes, createEventDraft, createTimedTimes, getDefaultStart } from "./eventDrafts";
-import { type CalendarEvent, EVENT_DEFAULTS, type EventCategory, type EventTimes } from "./events";
-import { normalizeEntry } from "./quickAdd/normalization";
 import { findRepeatPhrase } from "./quickAdd/repeatPhrases";
 import { buildRecurrenceRule } from "./repeatSettings";
 import { alignSeries } from "./seriesEdits";
@@ -66,11 +66,12 @@ function removePhrases(text: string, phrases: DatePhrase[]): string {
 function extractDurationMin(text: string, { now, regionCode }: QuickAddContext): Extraction<number | undefined> {
     const [chineseDuration] = CHINESE_DURATION_PATTERN.exec(text) ?? [];
     // Chrono's Chinese parser only knows "两小时后", so a bare duration is given that suffix.
-    if (chineseDuration)
+    if (chineseDuration) {
         return {
             value: getRelativeOffsetMin(`${chineseDuration}后`),
             remainingText: text.replace(CHINESE_DURATION_PATTERN, " "),
         };
+    }
 
     const phrase = findDatePhrases(text, now, regionCode).find(isDuration);
     return {
@@ -116,8 +117,9 @@ function extractTimes(text: string, durationMin: number | undefined, context: Qu
 /** Reads an event from English or Chinese `text`. Whatever is not its day, time, duration or repetition is its title. */
 export function parseQuickAdd(text: string, context: QuickAddContext): CalendarEvent {
     const { defaultDay, timeZone } = context;
-    if (text.length > MAX_PARSED_LENGTH)
+    if (text.length > MAX_PARSED_LENGTH) {
         return { ...createEventDraft(createAllDayTimes(defaultDay, defaultDay), timeZone), title: text };
+    }
 
     const normalizedText = normalizeEntry(text);
     const repeat = findRepeatPhrase(normalizedText);

@@ -87,11 +87,12 @@ export function expandOccurrences(events: readonly ExpandableEvent[], rangeStart
     for (const event of events) {
         if (isSeries(event)) seriesList.push(event);
         else if (isInRange(event)) occurrences.push(toOccurrence(event));
-        if (event.seriesId !== null)
+        if (event.seriesId !== null) {
             overriddenKeys.set(
                 event.seriesId,
                 (overriddenKeys.get(event.seriesId) ?? new Set<string | null>()).add(event.recurrenceId),
             );
+        }
     }
     const seriesOccurrences = seriesList.flatMap((series) => {
         const starts = listSeriesStarts(series, getStartRange(series, range));

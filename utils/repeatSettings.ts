@@ -133,8 +133,9 @@ export function parseRepeatSettings(event: RepeatableEvent): RepeatSettings | nu
 
     const settings = { frequency, interval: rule.INTERVAL, weekdays: [], end: parseRepeatEnd(rule, event) };
     const byParts = Object.entries(splitRule(event.recurrenceRule)).filter(([name]) => name.startsWith("BY"));
-    if (frequency === "monthly" || frequency === "yearly")
+    if (frequency === "monthly" || frequency === "yearly") {
         return matchesMonthDay(Object.fromEntries(byParts), frequency, event) ? settings : null;
+    }
     if (byParts.length === 0) return settings;
     const weekdays = byParts.length === 1 && rule.BYDAY ? parseWeekdays(rule) : null;
     return weekdays && { ...settings, frequency: "weekly", weekdays };

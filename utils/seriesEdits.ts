@@ -51,8 +51,9 @@ export function getInheritedDetails({ previous, next }: SeriesChange, override: 
  * time of `series`, its rule has to state that time.
  */
 export function keepTimeOfDay(series: Series, moved: Series): Series {
-    if (getStartTimeOfDay(moved) === getStartTimeOfDay(series) || parseRule(moved.recurrenceRule).FREQ === "HOURLY")
+    if (getStartTimeOfDay(moved) === getStartTimeOfDay(series) || parseRule(moved.recurrenceRule).FREQ === "HOURLY") {
         return moved;
+    }
     const time = new Date(getStartTimeOfDay(series));
     const { BYHOUR = time.getUTCHours(), BYMINUTE = time.getUTCMinutes(), ...parts } = splitRule(moved.recurrenceRule);
     return { ...moved, recurrenceRule: joinRule({ ...parts, BYHOUR, BYMINUTE }) };

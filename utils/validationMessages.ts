@@ -10,8 +10,9 @@ const EXAMPLE_NUMBER = 1234.5;
 export function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction, separators: NumberSeparators): string {
     switch (issue.code) {
         case "invalid_type":
-            if (Number.isNaN(issue.input))
+            if (Number.isNaN(issue.input)) {
                 return t("errors.notNumber", { example: formatDecimal(EXAMPLE_NUMBER, separators) });
+            }
             if (issue.expected === "int") return t("errors.notInteger");
             return t(issue.expected === "number" ? "errors.numberRequired" : "errors.required");
         case "too_small": {

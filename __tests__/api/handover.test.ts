@@ -57,8 +57,9 @@ describe("checklists", () => {
 describe("the events offered for a vacation from 15 to 19 March", () => {
     async function listOfferedEvents(eventFields, timeZone = "UTC") {
         const services = await createTestServices({ timeZone });
-        for (const fields of eventFields)
+        for (const fields of eventFields) {
             await saveEvent(services, buildEvent({ start: "2027-03-16T10:00", ...fields }));
+        }
         return listVacationEvents(services, { startDate: "2027-03-15", endDate: "2027-03-19" });
     }
 

@@ -135,8 +135,9 @@ describe("rotation", () => {
     test("it continues past the number of notifications that can be pending", async () => {
         let services = await enableBreaks();
 
-        for (const dayKey of ["2027-03-19", "2027-03-26", "2027-04-02"])
+        for (const dayKey of ["2027-03-19", "2027-03-26", "2027-04-02"]) {
             services = await restartServices(services, `${dayKey}T08:00`);
+        }
 
         // 75 breaks have passed: twelve full rotations and three exercises.
         expect(await getNextBreak(services)).toMatchObject({ exercise: "deepBreathing" });

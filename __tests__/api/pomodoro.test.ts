@@ -241,8 +241,9 @@ describe("tasks", () => {
 describe("history", () => {
     test("a page lists finished sessions, latest first", async () => {
         const services = await runSession(0);
-        for (const id of ["05", "07", "06", "04"])
+        for (const id of ["05", "07", "06", "04"]) {
             await saveSession(services, buildPomodoroSession({ id, start: `2027-03-12T${id}:00` }));
+        }
 
         expect(await listFinishedSessions(services, { offset: 1, limit: 2 })).toMatchObject([
             { id: "06" },

@@ -3,11 +3,11 @@ import fc from "fast-check";
 import { LOCALES } from "@/test/fakeDevice";
 import { setTimeZone, TIME_ZONES } from "@/test/timeZones";
 import { listBreakTimes } from "@/utils/breakSchedule";
-import { getTimeOfDay } from "@/utils/timeOfDay";
 import { createFormatter } from "@/utils/formatter";
 import { I18N_INSTANCES } from "@/utils/i18n";
 import { breakSettingsSchema, createDefaultBreakSettings } from "@/utils/microBreaks";
 import { getDayKey, padNumber } from "@/utils/periods";
+import { getTimeOfDay } from "@/utils/timeOfDay";
 import { describeWeekdays } from "@/utils/weekdays";
 
 const DEFAULT_SETTINGS = createDefaultBreakSettings(new Date("2027-03-01"));

@@ -63,11 +63,12 @@ async function parseRows({ table, rowSchema }: BackupTable, rawRows: unknown[] |
     await processInBatches(rawRows, async (batch) => {
         for (const rawRow of batch) {
             const { data, error } = rowSchema.safeParse(rawRow);
-            if (error)
+            if (error) {
                 throw new BackupError(
                     "damaged",
                     `tables.${getTableName(table)}[${rows.length}] is invalid: ${error.message}`,
                 );
+            }
             rows.push(data);
         }
     });
@@ -79,8 +80,9 @@ export async function parseBackup(text: string): Promise<Backup> {
     const document = parseJson(text);
     const header = headerSchema.safeParse(document).data;
     if (!header) throw new BackupError("foreign", `app must be "${APP_NAME}" and version a positive integer`);
-    if (header.version > BACKUP_VERSION)
+    if (header.version > BACKUP_VERSION) {
         throw new BackupError("newer", `version must be at most ${BACKUP_VERSION}, received ${header.version}`);
+    }
     const { data: body, error } = bodySchema.safeParse(document);
     if (error) throw new BackupError("damaged", error.message);
 

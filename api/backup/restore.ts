@@ -34,8 +34,9 @@ export function countRecords(backup: Backup): RecordCount[] {
 export async function restoreBackup(services: Services, backup: Backup): Promise<void> {
     await services.database.write(async (db, connection) => {
         await deleteAllRows(db);
-        for (const { table } of BACKUP_TABLES)
+        for (const { table } of BACKUP_TABLES) {
             await appendToTable(connection, table, backup.tables[getTableName(table)] ?? []);
+        }
     });
     await reconcileNotifications(services, "write");
 }

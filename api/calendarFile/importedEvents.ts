@@ -19,8 +19,9 @@ import { selectEventsByUid, selectSplitKeys } from "./storedEvents";
 async function clearStoredSeries(db: Executor, stored: ExpandableEvent[], merged: ExpandableEvent[]): Promise<void> {
     const mergedIds = new Set(merged.map(({ id }) => id));
     for (const event of stored) {
-        if (event.seriesId === null)
+        if (event.seriesId === null) {
             await relinkOccurrences(db, event.id, (key) => mapMergedReference(event, key, merged));
+        }
         if (event.statuses) await db.delete(occurrenceStatuses).where(eq(occurrenceStatuses.eventId, event.id));
         if (!mergedIds.has(event.id)) await db.delete(events).where(eq(events.id, event.id));
     }

@@ -118,8 +118,9 @@ async function restoreDeletedRows(db: Executor, deletion: EventDeletion): Promis
         const series = await selectEvent(db, event.id);
         if (!series || !isSeries(series) || !isSeries(event)) return;
         if (deletion.scope === "following") await upsertEvents(db, [restoreSeriesEnd(series, event)]);
-        if (deletion.cancelledKey)
+        if (deletion.cancelledKey) {
             await db.delete(occurrenceStatuses).where(matchStatus(event.id, deletion.cancelledKey));
+        }
     }
     await upsertEvents(db, deletion.overrides);
     await upsertStatuses(db, deletion.statuses);

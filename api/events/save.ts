@@ -24,8 +24,9 @@ export interface OccurrenceEdit {
 
 async function upsertEvent(db: Executor, event: CalendarEvent): Promise<void> {
     const stored = await selectEvent(db, event.id);
-    if (stored && isSeries(stored))
+    if (stored && isSeries(stored)) {
         return updateSeries(db, stored, stored.start, stored, isSeries(event) ? alignSeries(event) : event);
+    }
     if (!isSeries(event)) {
         await upsertEvents(db, [event]);
         return updateLinkedFrogs(db, getEventReference(event), event.completed);

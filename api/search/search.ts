@@ -36,8 +36,9 @@ export async function searchRecords(
         const results: SearchResult[] = [];
         for (const searchedKind of kind ? [kind] : SEARCH_KINDS) {
             const limit = endIndex - results.length;
-            if (limit > 0)
+            if (limit > 0) {
                 results.push(...(await SEARCH_FUNCTIONS[searchedKind]({ db, searchText, limit, language, now })));
+            }
         }
         return results.slice(page.offset, endIndex);
     });

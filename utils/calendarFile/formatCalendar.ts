@@ -44,8 +44,9 @@ function anchorSeries(main: ExpandableEvent, overrides: CalendarEvent[]): [Expan
 
     const series: ExpandableEvent = { ...anchored, statuses: { ...main.statuses, [anchored.start]: "cancelled" } };
     const status = main.statuses?.[main.start];
-    if (status === "cancelled" || overrides.some(({ recurrenceId }) => recurrenceId === main.start))
+    if (status === "cancelled" || overrides.some(({ recurrenceId }) => recurrenceId === main.start)) {
         return [series, overrides];
+    }
     return [series, [...overrides, createOverride(main, main.start, { ...main, completed: status === "completed" })]];
 }
 

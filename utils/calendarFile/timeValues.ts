@@ -50,8 +50,9 @@ export function isDurationValue(text: string): boolean {
 }
 
 export function parseDurationValue(text: string): Duration {
-    if (!isDurationValue(text))
+    if (!isDurationValue(text)) {
         throw new ComponentError("invalidTime", `Expected a DURATION value, received "${text}"`);
+    }
     const duration = ICAL.Duration.fromString(text.trim().toUpperCase());
     const wallMs = (duration.isNegative ? -1 : 1) * (duration.weeks * DAYS_PER_WEEK + duration.days) * DAY_MS;
     return { wallMs, exactMs: duration.toSeconds() * SECOND_MS - wallMs };

@@ -65,8 +65,9 @@ async function createEntries({ services, entries }: State, step: Step) {
     await saveEvent(services, buildEvent({ title, start: getStart(step), reminderMin, recurrenceRule }));
 
     const fields = { title, series: { hour, reminderMin }, hour, reminderMin, completed: false, deleted: false };
-    for (let index = 0; index < occurrenceCount; index++)
+    for (let index = 0; index < occurrenceCount; index++) {
         entries.push({ ...fields, dayOfMarch: step.dayOfMarch + index });
+    }
 }
 
 async function editEntries(state: State, target: Entry, step: Step) {
