@@ -53,7 +53,7 @@ function findRepetition(pattern: RulePattern, repetitionCount: number): number |
 
 function findLastStart(pattern: RulePattern, firstStart: number, timeZone: string): number {
     const { COUNT, UNTIL } = pattern.rule;
-    // A rule such as BYMONTH=2;BYMONTHDAY=30 never matches. Ending it here spares every later search.
+    // A rule such as BYMONTH=2;BYMONTHDAY=30 never matches. Ending it here avoids every later search.
     if (COUNT === 1 || findRepetition(pattern, 1) === undefined) return firstStart;
 
     const toLimit = (wallTime = Infinity): number =>

@@ -175,6 +175,15 @@ describe("what the user set", () => {
         },
     );
 
+    test("an occurrence with the user's notes stays when its series moves to another weekday", async () => {
+        await importComponents(SERIES);
+        await editOccurrence(0, { notes: "Ask about hiring" });
+
+        await importComponents(buildVevent(WEEKLY_RULE, "DTSTART:20270302T090000Z"));
+
+        expect(await listDays()).toEqual(["03-01", "03-02", "03-09", "03-16"]);
+    });
+
     test("notes from a file that this app wrote survive a changed description", async () => {
         await importComponents(buildVevent("DESCRIPTION:Ask about hiring", "X-WORTHWHILE-CATEGORY:MEETING"));
 

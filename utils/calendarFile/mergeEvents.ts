@@ -12,7 +12,7 @@ import { hasOccurrenceKey } from "@/utils/recurrence";
 import { mapOccurrenceKey, type SeriesChange } from "@/utils/seriesEdits";
 import { createOverride, mapExceptions, type SeriesExceptions } from "@/utils/seriesExceptions";
 
-import { mergeNotes } from "./mergeNotes";
+import { extractOwnNotes, mergeNotes } from "./mergeNotes";
 import { indexStatuses, listStatusRows } from "./statuses";
 
 // Each list in this file holds the events of one UID: at most one main event, and any number with a `recurrenceId`.
@@ -77,7 +77,9 @@ function mergeSeries(
             const occurrence = { ...moveEvent(series, Date.parse(key)), notes, statuses: undefined };
             return createOverride(series, key, mergeEvent(occurrence, override), override.id);
         }
-        return override.completed || importedKeys.has(key) ? createOverride(series, key, override, override.id) : [];
+        const hasOwnNotes = !series.notes.includes(extractOwnNotes(override));
+        const isKept = override.completed || hasOwnNotes || importedKeys.has(key);
+        return isKept ? createOverride(series, key, override, override.id) : [];
     });
     return [{ ...series, completed: false, statuses }, ...overrides];
 }

@@ -8,7 +8,7 @@ type EventNotes = Pick<CalendarEvent, "notes" | "importedNotes">;
 const PARAGRAPH_SEPARATOR = "\n\n";
 
 /** Returns the lines of `notes` that the user added or changed. */
-function extractOwnNotes({ notes, importedNotes }: EventNotes): string {
+export function extractOwnNotes({ notes, importedNotes }: EventNotes): string {
     const importedLines = new Set(importedNotes.split("\n").filter(Boolean));
     const ownLines = notes.split("\n").filter((line) => !importedLines.has(line));
     return ownLines.join("\n").trim();
