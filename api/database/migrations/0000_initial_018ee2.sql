@@ -89,6 +89,7 @@ CREATE TABLE `events` (
 	`uid` text,
 	`seriesId` text,
 	`recurrenceId` text,
+	`importedNotes` text NOT NULL,
 	`durationClass` integer NOT NULL,
 	`lastStart` text,
 	`remindAt` text
