@@ -16,6 +16,8 @@ import { parseDayKey } from "@/utils/periods";
 
 import { MilestoneLabel } from "./MilestoneLabel";
 
+/** The date column has a fixed width, so that the cards align. */
+const MAX_DATE_FONT_SCALE = 1.2;
 const TAG_COLORS = {
     skillImprovement: "fourthSeries",
     projectCompletion: "secondSeries",
@@ -39,8 +41,12 @@ export function AchievementCard({
         <Touchable onPress={onPress}>
             <Row gap="md" align="flex-start">
                 <Column align="center" style={styles.date}>
-                    <AppText variant="figure">{date.getDate()}</AppText>
-                    <AppText variant="footnote">{formatDate(date, "weekday")}</AppText>
+                    <AppText variant="figure" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
+                        {date.getDate()}
+                    </AppText>
+                    <AppText variant="footnote" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
+                        {formatDate(date, "weekday")}
+                    </AppText>
                 </Column>
                 <Card style={styles.card}>
                     <AppText variant="title" numberOfLines={3}>

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Dot } from "@/components/ui/Dot";
@@ -22,6 +22,12 @@ const SMALL_LINE_HEIGHT = 12;
 export interface BlockContentProps {
     occurrence: Occurrence;
     height: number;
+}
+
+/** Returns the height that holds as many lines at the default text size as `height` does at the current one. */
+function useUnscaledHeight(height: number): number {
+    const { fontScale } = useWindowDimensions();
+    return height / Math.min(fontScale, MAX_GRID_FONT_SCALE);
 }
 
 function BlockTitle({
@@ -51,6 +57,7 @@ export function DetailedContent({ occurrence, height }: BlockContentProps): Reac
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
+    const unscaledHeight = useUnscaledHeight(height);
     const { category, priority, completed } = occurrence;
 
     function renderDetail(text: string): ReactElement {
@@ -70,8 +77,8 @@ export function DetailedContent({ occurrence, height }: BlockContentProps): Reac
             <CategoryBar category={category} />
             <Column grows style={styles.detailedText}>
                 <BlockTitle occurrence={occurrence} numberOfLines={1} />
-                {height >= TWO_LINE_HEIGHT && renderDetail(describeHours(occurrence, formatter))}
-                {height >= THREE_LINE_HEIGHT && (
+                {unscaledHeight >= TWO_LINE_HEIGHT && renderDetail(describeHours(occurrence, formatter))}
+                {unscaledHeight >= THREE_LINE_HEIGHT && (
                     <Row gap="xs" style={styles.belowCheckbox}>
                         {renderDetail(`${t(`events.categories.${category}`)} ·`)}
                         <Dot color={colors.priority[priority]} size={6} />
@@ -83,11 +90,12 @@ export function DetailedContent({ occurrence, height }: BlockContentProps): Reac
     );
 }
 
-export function CompactContent({ occurrence }: BlockContentProps): ReactElement {
+export function CompactContent({ occurrence, height }: BlockContentProps): ReactElement {
+    const lineCount = Math.max(1, Math.floor(useUnscaledHeight(height - SPACING.xs) / SMALL_LINE_HEIGHT));
     return (
         <>
             <CategoryEdge occurrence={occurrence} />
-            <BlockTitle occurrence={occurrence} style={styles.smallTitle} />
+            <BlockTitle occurrence={occurrence} numberOfLines={lineCount} style={styles.smallTitle} />
         </>
     );
 }

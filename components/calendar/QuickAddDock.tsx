@@ -20,6 +20,9 @@ import { parseQuickAdd } from "@/utils/quickAdd";
 import { QuickAddPreview } from "./QuickAddPreview";
 import type { CalendarViewProps } from "./viewProps";
 
+/** The placeholder is the only explanation of the input, so it must fit. */
+const MAX_FONT_SCALE = 1.4;
+
 interface QuickAddDockProps extends Pick<CalendarViewProps, "selectedDay" | "onCreate"> {
     /** The id of the typed event, which makes a repeated submission an update. */
     draftId: string;
@@ -62,6 +65,7 @@ export function QuickAddDock({ draftId, selectedDay, onCreate, onEdit, onSaved }
                     aria-label={t("quickAdd.title")}
                     placeholder={t("quickAdd.placeholder")}
                     returnKeyType="done"
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     value={text}
                     onChangeText={setText}
                     onSubmitEditing={saveDraft}

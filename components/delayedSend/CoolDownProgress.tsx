@@ -39,7 +39,7 @@ export function CoolDownRing({ message }: { message: DelayedMessage }): ReactEle
     const animatedProgress = useAnimatedProgress(progress);
     const showsHours = remainingSeconds * SECOND_MS >= HOUR_MS;
     return (
-        <ProgressRing progress={animatedProgress} color={colors.accent} diameter={208} strokeWidth={11}>
+        <ProgressRing progress={animatedProgress} color={colors.accent} diameter={224} strokeWidth={11}>
             {remainingSeconds > 0 ? (
                 <AppText role="timer" variant={showsHours ? "largeFigure" : "heroFigure"}>
                     {formatTimer(remainingSeconds)}

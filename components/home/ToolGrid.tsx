@@ -8,6 +8,7 @@ import { Section } from "@/components/ui/Section";
 import { Touchable } from "@/components/ui/Touchable";
 import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 import type { Tool, ToolGroup } from "./tools";
 
@@ -23,17 +24,22 @@ export function ToolGrid({ group }: { group: ToolGroup }): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const { width, fontScale } = useWindowDimensions();
-    const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? "50%" : "33.33%";
+    const hasLargeText = useHasLargeText();
+    const columnWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? "50%" : "33.33%";
     return (
         <Section title={t(`home.groups.${group.name}`)}>
             <View style={styles.grid}>
                 {group.tools.map((tool) => (
-                    <View key={tool.name} style={[styles.cell, { width: cellWidth }]}>
+                    <View key={tool.name} style={[styles.cell, { width: hasLargeText ? "100%" : columnWidth }]}>
                         <Touchable
                             onPress={() => router.navigate(tool.href)}
-                            style={[styles.tile, { backgroundColor: colors.surface }]}>
+                            style={[
+                                styles.tile,
+                                hasLargeText && styles.fullWidthTile,
+                                { backgroundColor: colors.surface },
+                            ]}>
                             <tool.icon size={ICON_SIZE.lg} color={colors.toolGroup[group.name]} />
-                            <View>
+                            <View style={styles.texts}>
                                 <AppText variant="label">{t(`${tool.name}.title`)}</AppText>
                                 <TileCaption tool={tool} />
                             </View>
@@ -57,4 +63,6 @@ const styles = StyleSheet.create({
         paddingRight: SPACING.xs,
         borderRadius: RADIUS.card,
     },
+    fullWidthTile: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.lg },
+    texts: { flexShrink: 1 },
 });

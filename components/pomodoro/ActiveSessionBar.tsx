@@ -17,9 +17,12 @@ import { useCurrentSession, useSessionAction } from "@/hooks/usePomodoro";
 import { formatTimer } from "@/utils/formatter";
 import { type Countdown, getFocusCountdown } from "@/utils/pomodoroTimer";
 
+/** Leaves room for the title beside the time. */
+const MAX_TIME_FONT_SCALE = 1.3;
+
 function RemainingTime({ countdown }: { countdown: Countdown }): ReactElement {
     return (
-        <AppText variant="figure" color="onAccent">
+        <AppText variant="figure" color="onAccent" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
             {formatTimer(useCountdownSeconds(countdown))}
         </AppText>
     );
@@ -45,7 +48,7 @@ export function ActiveSessionBar(): ReactElement | null {
                 <Row gap="md">
                     <TimerIcon size={ICON_SIZE.lg} color={colors.onAccent} />
                     <Column grows>
-                        <AppText variant="title" color="onAccent" numberOfLines={1}>
+                        <AppText variant="title" color="onAccent" numberOfLines={2}>
                             {title}
                         </AppText>
                         <AppText variant="footnote" color="onAccent">

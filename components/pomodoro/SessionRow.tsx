@@ -8,6 +8,7 @@ import { TimeColumn } from "@/components/ui/TimeColumn";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { PomodoroSession } from "@/utils/pomodoro";
 
 interface SessionRowProps {
@@ -18,6 +19,7 @@ interface SessionRowProps {
 export function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
     const { t } = useTranslation();
     const { formatTime, formatDuration } = useFormatter();
+    const hasLargeText = useHasLargeText();
     const isCompleted = session.state === "completed";
     const startTime = formatTime(new Date(session.start));
     const title = session.title || t("pomodoro.focus");
@@ -26,6 +28,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
         session.distractions === 0
             ? t("pomodoro.history.noDistractions")
             : t("pomodoro.history.distractionCount", { count: session.distractions });
+    const resultText = <AppText variant={isCompleted ? "figure" : "caption"}>{result}</AppText>;
 
     return (
         <Touchable aria-label={[startTime, title, result, distractions].join(", ")} onPress={() => onPress()}>
@@ -34,8 +37,9 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
                 <Column grows>
                     <AppText numberOfLines={2}>{title}</AppText>
                     <AppText variant="caption">{distractions}</AppText>
+                    {hasLargeText && resultText}
                 </Column>
-                <AppText variant={isCompleted ? "figure" : "caption"}>{result}</AppText>
+                {!hasLargeText && resultText}
             </Row>
         </Touchable>
     );

@@ -5,6 +5,7 @@ import { StyleSheet, type ViewStyle } from "react-native";
 import { applyOpacity, type Palette, type TextColor } from "@/constants/colors";
 import { CONTROL_HEIGHT, ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -39,7 +40,8 @@ function getVariantStyle(variant: ButtonVariant, colors: Palette): ViewStyle {
         case "destructive":
             return { backgroundColor: colors.surface };
         case "link":
-            return { minHeight: TOUCH_TARGET, paddingHorizontal: 0 };
+            // The padding widens the target of a short label, and the margin keeps the label aligned.
+            return { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.sm, marginHorizontal: -SPACING.sm };
     }
 }
 
@@ -53,6 +55,7 @@ export function Button({
     accessibilityLabel,
 }: ButtonProps): ReactElement {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
     const labelColor = LABEL_COLORS[variant];
     return (
         <Touchable
@@ -60,7 +63,7 @@ export function Button({
             onPress={() => onPress()}
             disabled={disabled}
             style={[styles.button, getVariantStyle(variant, colors), grows && styles.growing]}>
-            {ButtonIcon && <ButtonIcon size={ICON_SIZE.md} color={colors[labelColor]} />}
+            {ButtonIcon && !hasLargeText && <ButtonIcon size={ICON_SIZE.md} color={colors[labelColor]} />}
             <AppText variant="button" color={labelColor} align="center" style={styles.label}>
                 {label}
             </AppText>

@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     target: { maxWidth: 280 },
     pill: {
         justifyContent: "center",
+        marginVertical: SPACING.xs,
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.sm,
         borderRadius: RADIUS.full,

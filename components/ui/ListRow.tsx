@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { ICON_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 import { AppText } from "./AppText";
 import { Column, Row } from "./Flex";
@@ -20,7 +21,7 @@ export interface ListRowProps {
     onPress?: () => void;
 }
 
-/** A row of a settings list, a menu or an editor: icon and label on the left, value on the right. */
+/** A row of a settings list, a menu or an editor. `value` is on the right, or beneath the label if text is large. */
 export function ListRow({
     label,
     caption,
@@ -31,15 +32,17 @@ export function ListRow({
     onPress,
 }: ListRowProps): ReactElement {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
     const content = (
-        <Row gap="md" style={styles.row}>
+        <Row accessible={Boolean(value) && !onPress} gap="md" style={styles.row}>
             {RowIcon && <RowIcon size={ICON_SIZE.md} color={isDestructive ? colors.error : colors.secondaryText} />}
             <Column grows style={styles.labels}>
                 <AppText color={isDestructive ? "error" : "text"}>{label}</AppText>
+                {value && hasLargeText ? <AppText variant="title">{value}</AppText> : null}
                 {caption ? <AppText variant="caption">{caption}</AppText> : null}
             </Column>
             {accessory}
-            {value ? (
+            {value && !hasLargeText ? (
                 <AppText align="right" style={styles.value}>
                     {value}
                 </AppText>

@@ -8,6 +8,9 @@ import { useColors } from "@/hooks/useColors";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
+/** The segments share one line. */
+const MAX_FONT_SCALE = 1.4;
+
 interface SegmentedControlProps<Value> {
     values: readonly Value[];
     selectedValue: Value;
@@ -38,7 +41,13 @@ export function SegmentedControl<Value extends string>({
                         onPress={() => onChange(value)}
                         style={styles.target}>
                         <View style={[styles.segment, isSelected && selectedStyle]}>
-                            <AppText variant="label" color={isSelected ? "accentText" : "secondaryText"} align="center">
+                            <AppText
+                                variant="label"
+                                color={isSelected ? "accentText" : "secondaryText"}
+                                align="center"
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
+                                maxFontSizeMultiplier={MAX_FONT_SCALE}>
                                 {getLabel(value)}
                             </AppText>
                         </View>

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { DividedGroup } from "@/components/ui/Divider";
 import { Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/layout";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 import type { ComparisonRow } from "./useComparisonReport";
 
@@ -16,6 +17,8 @@ interface ComparisonTableProps {
 
 export function ComparisonTable({ titles, rows }: ComparisonTableProps): ReactElement {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
+    const cellStyle = hasLargeText ? styles.halfWidthCell : styles.cell;
 
     function describeRow({ label, cells }: ComparisonRow): string {
         const cellTexts = cells.map(
@@ -29,18 +32,25 @@ export function ComparisonTable({ titles, rows }: ComparisonTableProps): ReactEl
         <DividedGroup>
             <Row aria-hidden gap="sm" align="flex-end" justify="flex-end" style={styles.row}>
                 {titles.map((title, index) => (
-                    <AppText key={index} variant="label" numberOfLines={2} align="right" style={styles.cell}>
+                    <AppText key={index} variant="label" numberOfLines={2} align="right" style={cellStyle}>
                         {title}
                     </AppText>
                 ))}
             </Row>
             {rows.map((row) => (
-                <Row key={row.label} accessible role="group" aria-label={describeRow(row)} gap="sm" style={styles.row}>
-                    <AppText variant="caption" style={styles.label}>
+                <Row
+                    key={row.label}
+                    accessible
+                    role="group"
+                    aria-label={describeRow(row)}
+                    gap="sm"
+                    wraps={hasLargeText}
+                    style={styles.row}>
+                    <AppText variant="caption" style={hasLargeText ? styles.fullWidthLabel : styles.label}>
                         {row.label}
                     </AppText>
                     {row.cells.map(({ text, isBetter }, index) => (
-                        <AppText key={index} variant={isBetter ? "figure" : "body"} align="right" style={styles.cell}>
+                        <AppText key={index} variant={isBetter ? "figure" : "body"} align="right" style={cellStyle}>
                             {text}
                         </AppText>
                     ))}
@@ -54,4 +64,6 @@ const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.md },
     label: { flex: 1 },
     cell: { width: "29%" },
+    fullWidthLabel: { width: "100%" },
+    halfWidthCell: { flexGrow: 1, flexBasis: "40%" },
 });
