@@ -17,7 +17,7 @@ async function renderStatistics(records: TestRecords = { sessions: SESSIONS }) {
 }
 
 function getFocusChart() {
-    return screen.getByRole("slider", { name: /^Focus/ });
+    return screen.getByRole("adjustable", { name: /^Focus/ });
 }
 
 describe("periods", () => {

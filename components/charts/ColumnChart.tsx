@@ -60,7 +60,8 @@ export function ColumnChart<Bar extends { value: number; axisLabel: string | und
     return (
         <View
             accessible
-            role="slider"
+            // role="slider" would not give VoiceOver the adjustable trait.
+            accessibilityRole="adjustable"
             tabIndex={0}
             aria-label={summary}
             aria-valuemin={0}

@@ -17,7 +17,13 @@ export function AppText({ variant = "body", color, align, style, ...textProps }:
     const { language, colorScheme } = usePreferences();
     const { typeface, fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
     const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? "secondaryText" : "text");
-    const variantStyle = { fontSize, lineHeight, color: PALETTES[colorScheme][colorName], textAlign: align };
+    const variantStyle = {
+        fontSize,
+        // With a fixed line height, iOS can shrink fitted text to 4 points.
+        lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight,
+        color: PALETTES[colorScheme][colorName],
+        textAlign: align,
+    };
     return (
         <Text
             maxFontSizeMultiplier={maxScale}
