@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/AppText";
-import { Column, Row } from "@/components/ui/Flex";
+import { NumberedStep } from "@/components/ui/NumberedStep";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 
@@ -24,19 +23,9 @@ export function SourceGuide(): ReactElement {
                 onChange={setSource}
             />
             {INSTRUCTIONS.map((instruction, index) => (
-                <Row
-                    key={instruction}
-                    accessible
-                    gap="md"
-                    align="flex-start"
-                    style={{ minHeight: MIN_INSTRUCTION_HEIGHT }}>
-                    <AppText variant="figure" color="accentText">
-                        {index + 1}
-                    </AppText>
-                    <Column grows>
-                        <AppText>{t(`calendarFile.sources.${source}.${instruction}`)}</AppText>
-                    </Column>
-                </Row>
+                <NumberedStep key={instruction} stepNumber={index + 1} style={{ minHeight: MIN_INSTRUCTION_HEIGHT }}>
+                    {t(`calendarFile.sources.${source}.${instruction}`)}
+                </NumberedStep>
             ))}
         </Section>
     );

@@ -7,8 +7,8 @@ import { Field } from "@/components/inputs/Field";
 import { FormSheet } from "@/components/inputs/FormSheet";
 import { NumberField } from "@/components/inputs/NumberField";
 import { AppText } from "@/components/ui/AppText";
-import { MultiSelectChips } from "@/components/ui/MultiSelectChips";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { MISSING_VALUE } from "@/utils/formatter";
@@ -16,7 +16,6 @@ import { getDayKey, parseDayKey } from "@/utils/periods";
 import { describeRepeat } from "@/utils/repeatDescriptions";
 import { buildFormRule, createRepeatFormSchema, getRepeatFormValues, REPEAT_END_TYPES } from "@/utils/repeatForm";
 import { REPEAT_FREQUENCIES } from "@/utils/repeatSettings";
-import { getWeekdayDate, ISO_WEEKDAYS } from "@/utils/weekdays";
 
 import type { RepeatProps } from "./RepeatPresetSheet";
 
@@ -60,12 +59,7 @@ export function CustomRepeatSheet({ event, onChange, onClose }: RepeatProps & { 
             />
             {frequency.value === "weekly" && (
                 <Field label={t("eventEditor.repeat.weekdays")}>
-                    <MultiSelectChips
-                        values={ISO_WEEKDAYS}
-                        selectedValues={weekdays.value}
-                        getLabel={(weekday) => formatter.formatDate(getWeekdayDate(weekday), "weekday")}
-                        onChange={weekdays.onChange}
-                    />
+                    <WeekdayPicker selectedWeekdays={weekdays.value} onChange={weekdays.onChange} />
                 </Field>
             )}
             <Field label={t("eventEditor.repeat.end")}>

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
+import { NumberedStep } from "@/components/ui/NumberedStep";
 import { Sheet } from "@/components/ui/Sheet";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { useLogBreak, useSnoozeBreak } from "@/hooks/useMicroBreaks";
@@ -58,14 +58,9 @@ export function ExerciseSheet({ exercise, isPrompted, onClose }: ExerciseSheetPr
             </Column>
             <Column gap="md">
                 {STEP_NUMBERS.map((stepNumber) => (
-                    <Row key={stepNumber} gap="md" align="flex-start" accessible>
-                        <AppText variant="figure" color="accentText">
-                            {stepNumber}
-                        </AppText>
-                        <Column grows>
-                            <AppText>{t(`microBreak.exercises.${exercise}.step${stepNumber}`)}</AppText>
-                        </Column>
-                    </Row>
+                    <NumberedStep key={stepNumber} stepNumber={stepNumber}>
+                        {t(`microBreak.exercises.${exercise}.step${stepNumber}`)}
+                    </NumberedStep>
                 ))}
             </Column>
         </Sheet>

@@ -9,13 +9,11 @@ import { Field } from "@/components/inputs/Field";
 import { FormSheet } from "@/components/inputs/FormSheet";
 import { NumberField } from "@/components/inputs/NumberField";
 import { DividedGroup } from "@/components/ui/Divider";
-import { MultiSelectChips } from "@/components/ui/MultiSelectChips";
-import { useFormatter } from "@/hooks/useFormatter";
+import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 import { useUpdateBreakSettings } from "@/hooks/useMicroBreaks";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { getTimeOfDay, parseTimeOfDay } from "@/utils/timeOfDay";
 import { type BreakSettings, breakSettingsSchema } from "@/utils/microBreaks";
-import { getWeekdayDate, ISO_WEEKDAYS } from "@/utils/weekdays";
 
 interface FieldProps {
     control: Control<BreakSettings>;
@@ -45,16 +43,10 @@ function TimeField({ control, name }: FieldProps & { name: "fromTime" | "toTime"
 
 function WeekdayField({ control }: FieldProps): ReactElement {
     const { t } = useTranslation();
-    const { formatDate } = useFormatter();
     const { field, fieldState } = useController({ control, name: "weekdays" });
     return (
         <Field label={t("microBreak.schedule.weekdays")} error={fieldState.error?.message}>
-            <MultiSelectChips
-                values={ISO_WEEKDAYS}
-                selectedValues={field.value}
-                getLabel={(weekday) => formatDate(getWeekdayDate(weekday), "weekday")}
-                onChange={field.onChange}
-            />
+            <WeekdayPicker selectedWeekdays={field.value} onChange={field.onChange} />
         </Field>
     );
 }
