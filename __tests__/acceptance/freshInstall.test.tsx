@@ -5,10 +5,10 @@ import { renderApp } from "@/test/renderApp";
 import { pressButton } from "@/test/userActions";
 
 test.each([
-    ["Work value", "No jobs rated yet", "New job"],
+    ["Work value", "No jobs rated yet", "Add a job"],
     ["Salary", /^No presets yet/, "Save rates as a preset"],
     ["Meeting cost", /^Save a meeting to keep/, "Save to log"],
-    ["Calendar", "Nothing planned", "Add event"],
+    ["Calendar", "Nothing planned", "Add an event"],
     ["Pomodoro", /^No sessions yet/, "Start focus"],
     ["Frogs", "No frogs yet", "Add a frog"],
     ["Micro break", /none done yet today/, /Neck rotation/],
@@ -17,8 +17,8 @@ test.each([
     ["Phrases", /^None of your own yet/, "Add a phrase"],
     ["Delayed send", "No messages cooling down", "Write a message"],
     ["Handover", "No checklists yet", "Start a checklist"],
-    ["Achievements", "No achievements yet", "Add achievement"],
-    ["Learning", "No bookmarks yet", "Add bookmark"],
+    ["Achievements", "No achievements yet", "Add an achievement"],
+    ["Learning", "No bookmarks yet", "Add a bookmark"],
 ])("check 1: on a fresh install, %s shows %s and offers %s", async (toolName, emptyText, buttonName) => {
     await renderApp();
 

@@ -6,7 +6,7 @@ import { fillFields, pressButton, pressControl, selectPickerOption } from "@/tes
 test("check 11: one of four Programming bookmarks done shows Programming at 25%", async () => {
     await renderApp("/learning");
     for (const title of ["Git", "SQL", "Python", "TypeScript"]) {
-        await pressButton("Add bookmark");
+        await pressButton("Add a bookmark");
         await fillFields({ Title: title });
         await selectPickerOption("Category", "Programming");
         await pressButton("Save");

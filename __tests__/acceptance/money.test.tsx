@@ -38,7 +38,7 @@ test("check 4: 6 attendees at 50 for 90 minutes cost 450", async () => {
 
 test("check 5: an environment of 5 scores 13/9 times an environment of 1", async () => {
     await renderApp("/work-value");
-    await pressButton("New job");
+    await pressButton("Add a job");
     await fillFields({ Title: "Loft", "Monthly salary": "8000" });
     await pressControl("radio", "Environment 5, Excellent");
     await pressButton("Save");

@@ -22,7 +22,7 @@ describe("timeline", () => {
         await renderApp("/achievements");
 
         expect(screen.getByText("No achievements yet")).toBeOnTheScreen();
-        expect(screen.getByRole("button", { name: "Add achievement" })).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "Add an achievement" })).toBeOnTheScreen();
     });
 
     test("each month has one heading, newest first", async () => {
@@ -64,8 +64,8 @@ describe("timeline", () => {
 describe("form", () => {
     test("saving stores the title, date, tags and detail", async () => {
         const services = await renderApp("/achievements");
-        await pressButton("Add achievement");
-        await fillFields({ Title: "Gave a talk", Detail: "80 listeners" });
+        await pressButton("Add an achievement");
+        await fillFields({ Title: "Gave a talk", "Details (optional)": "80 listeners" });
         await selectDateTime(/^Date, /, "2027-02-24T00:00");
         await pressControl("checkbox", "Innovation");
 
@@ -78,7 +78,7 @@ describe("form", () => {
 
     test("an empty title shows an error", async () => {
         await renderApp("/achievements");
-        await pressButton("Add achievement");
+        await pressButton("Add an achievement");
 
         await pressButton("Save");
 

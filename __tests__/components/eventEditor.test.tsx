@@ -29,7 +29,7 @@ async function renderWithDeniedPermission() {
 describe("fields", () => {
     test("an event needs a title", async () => {
         await renderCalendar();
-        await pressButton("Add event");
+        await pressButton("Add an event");
 
         await pressButton("Save");
 

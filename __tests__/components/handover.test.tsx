@@ -84,7 +84,7 @@ describe("items", () => {
         await fillFields({
             "What needs doing": "Keys",
             "Owner (optional)": "Analyst",
-            "Note (optional)": "Top drawer",
+            "Notes (optional)": "Top drawer",
         });
         await pressControl("switch", "Set a due date");
         await selectDateTime(/^Due, date/, "2027-03-18T00:00");

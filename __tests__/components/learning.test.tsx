@@ -16,7 +16,7 @@ async function renderWithBookmarks(url = "/learning") {
 }
 
 async function addBookmark(url = "") {
-    await pressButton("Add bookmark");
+    await pressButton("Add a bookmark");
     await fillFields({ Title: "Pivot tables", "Link (optional)": url });
     await pressButton("Save");
 }
@@ -30,7 +30,7 @@ test.each([
     await pressControl("tab", tab);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Add bookmark" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Add a bookmark" })).toBeOnTheScreen();
 });
 
 describe("links", () => {

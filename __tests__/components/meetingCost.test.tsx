@@ -18,11 +18,25 @@ async function renderTimerAtTenMinutes() {
     return services;
 }
 
+test("the cost is zero while the form is empty", async () => {
+    await renderApp("/meeting-cost");
+
+    expect(screen.getByLabelText("Per person, $0")).toBeOnTheScreen();
+});
+
+test("the cost is a dash while a value is out of range", async () => {
+    await renderFilledForm();
+
+    await fillFields({ Attendees: "501" });
+
+    expect(screen.getByLabelText("Per person, –")).toBeOnTheScreen();
+});
+
 test("the cost is broken down by minute and by person", async () => {
     await renderFilledForm();
 
-    expect(screen.getByLabelText("A minute, $5")).toBeOnTheScreen();
-    expect(screen.getByLabelText("A person, $75")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Per minute, $5")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Per person, $75")).toBeOnTheScreen();
 });
 
 test("a weekly meeting shows its yearly cost", async () => {
@@ -30,13 +44,13 @@ test("a weekly meeting shows its yearly cost", async () => {
 
     await selectPickerOption("Repeats", "Every week");
 
-    expect(screen.getByLabelText("A year, $23,400")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Per year, $23,400")).toBeOnTheScreen();
 });
 
 test("a calendar series brings its own frequency", async () => {
     await renderFilledForm("/meeting-cost?minutes=30&timesPerYear=17");
 
-    expect(screen.getByLabelText("A year, $2,550")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Per year, $2,550")).toBeOnTheScreen();
 });
 
 test("501 attendees are refused", async () => {

@@ -49,7 +49,7 @@ describe("finding a phrase", () => {
 
         await fillFields({ Search: "xylophone" });
 
-        expect(screen.getByText("No phrase matches")).toBeOnTheScreen();
+        expect(screen.getByText("No matching phrases")).toBeOnTheScreen();
     });
 
     test("a link opens a built-in phrase in the app's language", async () => {

@@ -21,6 +21,22 @@ async function renderWithNamedDraft() {
     return services;
 }
 
+describe("summary", () => {
+    test("the amounts are zero before a gross pay is entered", async () => {
+        await renderApp("/salary");
+
+        expect(screen.getByLabelText("Income tax, $0")).toBeOnTheScreen();
+    });
+
+    test("the amounts are dashes while the gross pay is malformed", async () => {
+        await renderApp("/salary");
+
+        await fillFields({ "Gross monthly pay": "12abc" });
+
+        expect(screen.getByLabelText("Income tax, –")).toBeOnTheScreen();
+    });
+});
+
 describe("number fields", () => {
     test("a field keeps the typed text while it has focus", async () => {
         await renderApp("/salary");

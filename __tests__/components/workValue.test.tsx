@@ -22,7 +22,7 @@ describe("the form", () => {
             socialPct: 8,
             housingPct: 7,
         });
-        await pressButton("New job");
+        await pressButton("Add a job");
         await fillFields({
             Title: "Austin",
             "Monthly salary": "8,000",

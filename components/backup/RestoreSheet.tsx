@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import type { Backup } from "@/api/backup/format";
 import { countRecords } from "@/api/backup/restore";
+import { LegendRow } from "@/components/charts/LegendRow";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Flex";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { useRestoreBackup } from "@/hooks/useBackup";
@@ -46,17 +46,7 @@ export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactEleme
                 })}>
                 {recordCounts.length === 0 && <AppText variant="caption">{t("backup.restore.empty")}</AppText>}
                 {recordCounts.map(({ labelKey, rowCount }) => (
-                    <Row
-                        key={labelKey}
-                        accessible
-                        role="group"
-                        aria-label={`${t(labelKey)}, ${rowCount}`}
-                        justify="space-between"
-                        gap="md"
-                        wraps>
-                        <AppText>{t(labelKey)}</AppText>
-                        <AppText variant="figure">{formatNumber(rowCount)}</AppText>
-                    </Row>
+                    <LegendRow key={labelKey} label={t(labelKey)} value={formatNumber(rowCount)} />
                 ))}
             </Section>
         </Sheet>

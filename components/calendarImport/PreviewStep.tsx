@@ -32,6 +32,7 @@ export function PreviewStep({ onChooseFile, onConfirm, ...summaryProps }: Previe
     const { t } = useTranslation();
     const { formatNumber } = useFormatter();
     const { eventCount, skipped } = summaryProps.preview;
+    const summary = <PreviewSummary {...summaryProps} />;
     const hasChanges = eventCount > 0 || skipped.some(({ cancellation }) => cancellation);
     const confirmLabel =
         eventCount > 0
@@ -41,7 +42,7 @@ export function PreviewStep({ onChooseFile, onConfirm, ...summaryProps }: Previe
     return (
         <Screen
             title={t("calendarFile.title")}
-            scrolls={false}
+            scrolls={skipped.length === 0}
             footer={
                 <>
                     <Button
@@ -52,12 +53,16 @@ export function PreviewStep({ onChooseFile, onConfirm, ...summaryProps }: Previe
                     {hasChanges && <Button label={confirmLabel} onPress={onConfirm} />}
                 </>
             }>
-            <List
-                data={skipped}
-                renderItem={({ item }) => <SkippedRow {...item} />}
-                ItemSeparatorComponent={Divider}
-                ListHeaderComponent={<PreviewSummary {...summaryProps} />}
-            />
+            {skipped.length === 0 ? (
+                summary
+            ) : (
+                <List
+                    data={skipped}
+                    renderItem={({ item }) => <SkippedRow {...item} />}
+                    ItemSeparatorComponent={Divider}
+                    ListHeaderComponent={summary}
+                />
+            )}
         </Screen>
     );
 }

@@ -32,7 +32,7 @@ export function PreviewSummary({ preview, category, onCategoryChange }: PreviewS
     useAnnouncement(`${formatNumber(eventCount)} ${caption}`);
 
     return (
-        <Column gap="xl">
+        <Column gap="xl" style={{ flexGrow: 1 }}>
             {eventCount > 0 && <HeroFigure value={formatNumber(eventCount)} caption={caption} />}
             {eventCount === 0 ? (
                 <EmptyState

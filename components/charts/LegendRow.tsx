@@ -5,7 +5,8 @@ import { Dot } from "@/components/ui/Dot";
 import { Column, Row } from "@/components/ui/Flex";
 
 interface LegendRowProps {
-    color: string;
+    /** Without a colour there is no dot. */
+    color?: string;
     label: string;
     value: string;
 }
@@ -13,7 +14,7 @@ interface LegendRowProps {
 export function LegendRow({ color, label, value }: LegendRowProps): ReactElement {
     return (
         <Row accessible role="group" aria-label={`${label}, ${value}`} gap="md">
-            <Dot color={color} />
+            {color ? <Dot color={color} /> : null}
             <Column grows>
                 <AppText>{label}</AppText>
             </Column>

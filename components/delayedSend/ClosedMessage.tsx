@@ -1,4 +1,6 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,9 +8,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { DeleteButton } from "@/components/ui/DeleteButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
-import { Section } from "@/components/ui/Section";
 import { navigateBack } from "@/hooks/navigation";
 import { useDeleteMessage } from "@/hooks/useDelayedMessages";
 import { useMessageStatus } from "@/hooks/useMessageStatus";
@@ -25,6 +28,7 @@ export function ClosedMessage({ message }: { message: DelayedMessage }): ReactEl
     const deleteMessage = useDeleteMessage();
     return (
         <Screen
+            hasGlow
             title={title}
             actions={
                 <>
@@ -37,11 +41,17 @@ export function ClosedMessage({ message }: { message: DelayedMessage }): ReactEl
                 </>
             }
             footer={<Button label={t("delayedSend.detail.reuse")} onPress={() => openComposer(message.body)} />}>
-            <Section title={t(`delayedSend.states.${state}`)} caption={timeText}>
-                <Card>
-                    <AppText>{message.body}</AppText>
-                </Card>
-            </Section>
+            <Column>
+                <EmptyState
+                    isCompact
+                    icon={state === "sent" ? CheckCircleIcon : XCircleIcon}
+                    title={t(`delayedSend.states.${state}`)}
+                    message={timeText}
+                />
+            </Column>
+            <Card>
+                <AppText>{message.body}</AppText>
+            </Card>
         </Screen>
     );
 }

@@ -45,6 +45,7 @@ export function FrogCard({ frog, date, onEdit }: FrogCardProps): ReactElement {
                     <SaveAchievementButton frogId={id} title={text} date={getDayKey(date)} />
                 ) : (
                     <IconButton
+                        variant="plain"
                         icon={PlayIcon}
                         label={t("frogs.startFocus", { text })}
                         onPress={() => router.navigate({ pathname: "/pomodoro", params: { frogId: id } })}
@@ -56,6 +57,6 @@ export function FrogCard({ frog, date, onEdit }: FrogCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: { paddingRight: SPACING.md },
+    card: { paddingRight: SPACING.xs },
     text: { flex: 1 },
 });

@@ -63,7 +63,7 @@ export function FrogsScreen(): ReactElement {
 
     return (
         <Screen title={t("frogs.title")}>
-            <Column gap="xs">
+            <Column>
                 <SegmentedControl
                     values={FROG_PERIODS}
                     selectedValue={period}

@@ -41,6 +41,8 @@ function PeriodRing({ period, offset, isSelected, onPress }: PeriodRingProps): R
     const fraction = t("common.fraction", { part: doneCount, total: frogs.length });
     return (
         <Touchable
+            role="radio"
+            aria-checked={isSelected}
             aria-label={`${formatPeriod(period, start, today)}, ${fraction}`}
             onPress={() => onPress()}
             style={[styles.ring, isSelected && { backgroundColor: colors.surface }]}>

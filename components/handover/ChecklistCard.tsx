@@ -1,13 +1,14 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ProgressBar } from "@/components/charts/ProgressBar";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { Touchable } from "@/components/ui/Touchable";
-import { ICON_SIZE } from "@/constants/layout";
+import { ICON_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { ChecklistSummary } from "@/utils/handover";
@@ -23,27 +24,23 @@ export function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): R
     const TypeIcon = TYPE_ICONS[type];
     return (
         <Touchable onPress={() => router.navigate({ pathname: "/handover/[id]", params: { id } })}>
-            <Card>
-                <Column gap="sm">
-                    <Row gap="md">
-                        <TypeIcon size={ICON_SIZE.lg} color={colors.accentText} />
-                        <Column grows>
-                            <AppText variant="title" numberOfLines={2}>
-                                {title}
-                            </AppText>
-                            <AppText variant="caption">{describeChecklist(checklist, t, formatter)}</AppText>
-                        </Column>
-                    </Row>
-                    <Row gap="md">
-                        <Column grows>
-                            <ProgressBar progress={doneCount / Math.max(1, itemCount)} />
-                        </Column>
-                        <AppText variant="figure">
-                            {t("common.fraction", { part: doneCount, total: itemCount })}
+            <Card style={styles.card}>
+                <Row gap="md">
+                    <TypeIcon size={ICON_SIZE.lg} color={colors.accentText} />
+                    <Column grows>
+                        <AppText variant="title" numberOfLines={2}>
+                            {title}
                         </AppText>
-                    </Row>
-                </Column>
+                        <AppText variant="caption">{describeChecklist(checklist, t, formatter)}</AppText>
+                    </Column>
+                    <AppText variant="figure">{t("common.fraction", { part: doneCount, total: itemCount })}</AppText>
+                </Row>
+                <ProgressBar progress={doneCount / Math.max(1, itemCount)} />
             </Card>
         </Touchable>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.md, paddingBottom: SPACING.lg },
+});

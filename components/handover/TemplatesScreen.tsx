@@ -4,14 +4,16 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { DividedGroup } from "@/components/ui/Divider";
+import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Column, Row } from "@/components/ui/Flex";
+import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { SPACING } from "@/constants/layout";
 import { useDeleteTemplate, useOwnTemplates } from "@/hooks/useHandoverTemplates";
 import type { HandoverTemplate } from "@/utils/handover";
 
@@ -30,7 +32,7 @@ export function TemplatesScreen(): ReactElement {
     function renderTemplate(template: HandoverTemplate): ReactElement {
         const { id, title } = template;
         return (
-            <Row key={id} gap="sm">
+            <Card key={id} style={styles.card}>
                 <Column grows>
                     <TemplateRow
                         template={template}
@@ -38,11 +40,12 @@ export function TemplatesScreen(): ReactElement {
                     />
                 </Column>
                 <IconButton
+                    variant="plain"
                     icon={TrashIcon}
                     label={t("handover.templates.delete", { title })}
                     onPress={() => deleteTemplate.mutate(id)}
                 />
-            </Row>
+            </Card>
         );
     }
 
@@ -58,7 +61,7 @@ export function TemplatesScreen(): ReactElement {
                             {addButton}
                         </EmptyState>
                     ) : (
-                        <DividedGroup>{templates.map(renderTemplate)}</DividedGroup>
+                        <Column gap="sm">{templates.map(renderTemplate)}</Column>
                     )
                 }
             </QueryView>
@@ -73,3 +76,7 @@ export function TemplatesScreen(): ReactElement {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
+});

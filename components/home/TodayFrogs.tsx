@@ -43,7 +43,7 @@ export function TodayFrogs(): ReactElement {
                         ))}
                         {frogs.length < FROG_SLOTS.length && (
                             <AddPrompt
-                                label={t(frogs.length === 0 ? "home.frogs.prompt" : "home.frogs.add")}
+                                label={t(frogs.length === 0 ? "home.frogs.prompt" : "frogs.add")}
                                 href="/frogs"
                             />
                         )}

@@ -19,8 +19,9 @@ import { MeetingTotals } from "./MeetingTotals";
 export function MeetingLogScreen(): ReactElement {
     const { t } = useTranslation();
     const logsQuery = useMeetingLogs();
+    const hasEntries = Boolean(logsQuery.data?.length);
     return (
-        <Screen title={t("meetingCost.log.screenTitle")} scrolls={false}>
+        <Screen title={t("meetingCost.log.screenTitle")} hasGlow={hasEntries} scrolls={!hasEntries}>
             <QueryView query={logsQuery}>
                 {(entries) =>
                     entries.length === 0 ? (
@@ -35,7 +36,7 @@ export function MeetingLogScreen(): ReactElement {
                             data={entries}
                             keyExtractor={({ id }) => id}
                             renderItem={({ item }) => <MeetingRow entry={item} />}
-                            ListHeaderComponent={MeetingTotals}
+                            ListHeaderComponent={<MeetingTotals isProminent />}
                             ListHeaderComponentStyle={{ paddingBottom: SPACING.lg }}
                             ItemSeparatorComponent={Divider}
                             onEndReached={logsQuery.loadNextPage}

@@ -2,23 +2,33 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Figure } from "@/components/ui/Figure";
-import { Row } from "@/components/ui/Flex";
+import { Column, Row } from "@/components/ui/Flex";
+import { HeroFigure } from "@/components/ui/HeroFigure";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useMeetingTotals } from "@/hooks/useMeetings";
 
-export function MeetingTotals(): ReactElement {
+interface MeetingTotalsProps {
+    /** Shows a single total as the large result of its screen. */
+    isProminent?: boolean;
+}
+
+export function MeetingTotals({ isProminent }: MeetingTotalsProps): ReactElement {
     const { t } = useTranslation();
     const { formatMoney, formatDuration } = useFormatter();
     const { data: totals = [] } = useMeetingTotals();
     return (
         <Row gap="xl" wraps>
-            {totals.map(({ currency, cost, minutes, meetingCount }) => (
-                <Figure
-                    key={currency}
-                    value={formatMoney(cost, currency)}
-                    label={t("meetingCost.log.total", { count: meetingCount, duration: formatDuration(minutes) })}
-                />
-            ))}
+            {totals.map(({ currency, cost, minutes, meetingCount }) => {
+                const value = formatMoney(cost, currency);
+                const label = t("meetingCost.log.total", { count: meetingCount, duration: formatDuration(minutes) });
+                return isProminent && totals.length === 1 ? (
+                    <Column key={currency} grows>
+                        <HeroFigure value={value} caption={label} />
+                    </Column>
+                ) : (
+                    <Figure key={currency} value={value} label={label} />
+                );
+            })}
         </Row>
     );
 }

@@ -24,6 +24,7 @@ export function SalarySummary({ breakdown, currency, hasGrossPay }: SalarySummar
     const { formatMoney, formatPercent } = useFormatter();
     const rateColors = { taxPct: colors.secondSeries, socialPct: colors.thirdSeries, housingPct: colors.fourthSeries };
     const placeholder = hasGrossPay ? MISSING_VALUE : formatMoney(0, currency);
+    const prompt = t(hasGrossPay ? "salary.invalidPrompt" : "salary.prompt");
     const formatAmount = (amount: number | undefined): string =>
         amount === undefined ? placeholder : formatMoney(amount, currency);
 
@@ -32,9 +33,7 @@ export function SalarySummary({ breakdown, currency, hasGrossPay }: SalarySummar
             <HeroFigure
                 value={formatAmount(breakdown?.netMonthly)}
                 color={breakdown ? "text" : "secondaryText"}
-                caption={
-                    breakdown ? t("salary.summary", { annual: formatAmount(breakdown.netAnnual) }) : t("salary.prompt")
-                }
+                caption={breakdown ? t("salary.summary", { annual: formatAmount(breakdown.netAnnual) }) : prompt}
             />
             <StackedBar
                 summary={

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Flex";
 import { Section } from "@/components/ui/Section";
 import { SPACING } from "@/constants/layout";
+import { MISSING_VALUE } from "@/utils/formatter";
 import type { Statistics } from "@/utils/statistics";
 import type { ChangeFormatter } from "@/utils/statisticsChange";
 
@@ -34,7 +35,9 @@ export function MetricSection({ title, caption, totals, children }: MetricSectio
                         align="baseline"
                         wraps
                         style={styles.total}>
-                        <AppText variant="largeFigure">{value}</AppText>
+                        <AppText variant="largeFigure" color={value === MISSING_VALUE ? "secondaryText" : "text"}>
+                            {value}
+                        </AppText>
                         <AppText variant="caption">{note}</AppText>
                     </Row>
                 ))}

@@ -3,7 +3,6 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { applyOpacity } from "@/constants/colors";
 import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 
@@ -24,14 +23,10 @@ export function Banner({
     icon: BannerIcon = WarningCircleIcon,
     actions,
 }: BannerProps): ReactElement {
-    const toneColor = useColors()[tone];
+    const colors = useColors();
     return (
-        <Row
-            role="alert"
-            gap="md"
-            align="flex-start"
-            style={[styles.banner, { backgroundColor: applyOpacity(toneColor, 0.07) }]}>
-            <BannerIcon size={ICON_SIZE.md} color={toneColor} />
+        <Row role="alert" gap="md" align="flex-start" style={[styles.banner, { backgroundColor: colors.banner[tone] }]}>
+            <BannerIcon size={ICON_SIZE.md} color={colors[tone]} />
             <Column grows>
                 <AppText variant="label">{message}</AppText>
                 {actions && (

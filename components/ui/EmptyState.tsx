@@ -10,7 +10,7 @@ import { Column } from "./Flex";
 import { Glow } from "./Glow";
 
 const REGULAR_LAYOUT = { glowDiameter: 160, iconSize: 72, gap: "xl", paddingBottom: SPACING.xxxl } as const;
-const COMPACT_LAYOUT = { glowDiameter: 88, iconSize: 40, gap: "md", paddingBottom: 0 } as const;
+const COMPACT_LAYOUT = { glowDiameter: 88, iconSize: 40, gap: "lg", paddingBottom: 0 } as const;
 
 interface EmptyStateProps {
     icon: Icon;

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -20,18 +19,19 @@ import { useHomePrices } from "./useHomePrices";
 interface JobCardProps {
     evaluation: JobEvaluation;
     highestScore: number | null;
+    onPress: () => void;
 }
 
-export function JobCard({ evaluation, highestScore }: JobCardProps): ReactElement {
+export function JobCard({ evaluation, highestScore, onPress }: JobCardProps): ReactElement {
     const { t } = useTranslation();
     const { language, formatter } = usePreferences();
     const { formatScore } = useHomePrices();
-    const { id, title, countryCode, currency, score } = evaluation;
+    const { title, countryCode, currency, score } = evaluation;
     const { realHourly } = calculateRealWage(evaluation);
     const wageText = t("workValue.hourly", { wage: formatter.formatMoney(realHourly, currency) });
 
     return (
-        <Touchable onPress={() => router.navigate({ pathname: "/work-value/[id]", params: { id } })}>
+        <Touchable onPress={onPress}>
             <Card style={styles.card}>
                 <Row gap="md">
                     <Column grows>

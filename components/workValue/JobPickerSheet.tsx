@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Divider } from "@/components/ui/Divider";
-import { List } from "@/components/ui/List";
-import { ListRow } from "@/components/ui/ListRow";
+import { CardGap, List } from "@/components/ui/List";
 import { QueryView } from "@/components/ui/QueryView";
 import { Sheet } from "@/components/ui/Sheet";
 import { useJobEvaluations } from "@/hooks/useJobEvaluations";
 
-import { useHomePrices } from "./useHomePrices";
+import { JobCard } from "./JobCard";
 
 interface JobPickerSheetProps {
     /** The job that the selected one is compared with. */
@@ -19,7 +17,6 @@ interface JobPickerSheetProps {
 
 export function JobPickerSheet({ excludedId, onSelect, onClose }: JobPickerSheetProps): ReactElement {
     const { t } = useTranslation();
-    const { formatScore } = useHomePrices();
     const evaluationsQuery = useJobEvaluations();
 
     function selectJob(id: string): void {
@@ -35,13 +32,13 @@ export function JobPickerSheet({ excludedId, onSelect, onClose }: JobPickerSheet
                         data={evaluations.filter(({ id }) => id !== excludedId)}
                         keyExtractor={({ id }) => id}
                         renderItem={({ item }) => (
-                            <ListRow
-                                label={item.title}
-                                value={formatScore(item.score)}
+                            <JobCard
+                                evaluation={item}
+                                highestScore={evaluations[0]?.score ?? null}
                                 onPress={() => selectJob(item.id)}
                             />
                         )}
-                        ItemSeparatorComponent={Divider}
+                        ItemSeparatorComponent={CardGap}
                         onEndReached={evaluationsQuery.loadNextPage}
                     />
                 )}

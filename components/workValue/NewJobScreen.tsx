@@ -26,7 +26,7 @@ function NewJobForm({ initialValues }: { initialValues: Partial<JobInput> }): Re
     const [id] = useState(createId);
     return (
         <JobForm
-            title={t("workValue.create")}
+            title={t("workValue.createTitle")}
             initialValues={{ ...initialValues, id }}
             onSaved={() => router.replace({ pathname: "/work-value/[id]", params: { id } })}
         />
@@ -36,7 +36,7 @@ function NewJobForm({ initialValues }: { initialValues: Partial<JobInput> }): Re
 function DuplicateJobForm({ sourceId }: { sourceId: string }): ReactElement {
     const { t } = useTranslation();
     return (
-        <RecordGate title={t("workValue.create")} query={useJobEvaluation(sourceId)}>
+        <RecordGate title={t("workValue.createTitle")} query={useJobEvaluation(sourceId)}>
             {(source) => (
                 <NewJobForm initialValues={{ ...source, title: t("workValue.copyTitle", { title: source.title }) }} />
             )}

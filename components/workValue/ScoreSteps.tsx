@@ -6,11 +6,12 @@ import { DividedGroup } from "@/components/ui/Divider";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { usePreferences } from "@/contexts/preferences";
-import { getCountry, getCountryName } from "@/utils/countries";
+import { getCountry } from "@/utils/countries";
 import { MISSING_VALUE } from "@/utils/formatter";
 import { type JobEvaluation, RATING_NAMES } from "@/utils/jobEvaluations";
 import { calculateRealWage, DEFAULT_JOB_TERMS, getRatingFactor } from "@/utils/workValue";
 
+import { describeCountry } from "./describeCountry";
 import { useHomePrices } from "./useHomePrices";
 
 interface StepProps {
@@ -44,7 +45,7 @@ function PricesStep({ evaluation: { countryCode, currency, pppFactor } }: { eval
 
     return (
         <Step
-            label={t("workValue.steps.prices", { country: getCountryName(countryCode, language) })}
+            label={t("workValue.steps.prices", { country: describeCountry(countryCode, language, t) })}
             details={[
                 currency !== home.currency &&
                     t("workValue.steps.pricesConversion", { from: currency, to: home.currency }),

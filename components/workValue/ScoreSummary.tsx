@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { RankedEvaluation } from "@/api/jobEvaluations";
+import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Figure } from "@/components/ui/Figure";
 import { Column, Row } from "@/components/ui/Flex";
@@ -27,7 +28,6 @@ export function ScoreSummary({ evaluation, jobCount }: ScoreSummaryProps): React
     const wageColor = realHourly > 0 ? "text" : "error";
 
     function getCaption(): string {
-        if (score === null) return t("workValue.waitingForRate");
         if (jobCount === 1) return t("workValue.score");
         const rankText = t(rank === 1 ? "workValue.result.highestRank" : "workValue.result.rank", {
             rank,
@@ -38,7 +38,11 @@ export function ScoreSummary({ evaluation, jobCount }: ScoreSummaryProps): React
 
     return (
         <Column gap="xl">
-            <HeroFigure value={formatScore(score)} caption={getCaption()} color={wageColor} />
+            {score === null ? (
+                <AppText variant="lead">{t("workValue.waitingForRate")}</AppText>
+            ) : (
+                <HeroFigure value={formatScore(score)} caption={getCaption()} color={wageColor} />
+            )}
             {score === null && <RateNotice pair={getScoringPair(evaluation)} />}
             {realHourly <= 0 && <Banner tone="error" message={t("workValue.negativeWage")} />}
             <Row gap="xxl" wraps>

@@ -15,7 +15,7 @@ import { SPACING } from "@/constants/layout";
 import { useJobEvaluations } from "@/hooks/useJobEvaluations";
 
 import { JobCard } from "./JobCard";
-import { openComparison, openNewJob } from "./navigation";
+import { openComparison, openJob, openNewJob } from "./navigation";
 import { useHomePrices } from "./useHomePrices";
 
 export function WorkValueScreen(): ReactElement {
@@ -35,7 +35,7 @@ export function WorkValueScreen(): ReactElement {
                     onPress={() => openComparison(highest.id, secondHighest.id)}
                 />
             )}
-            <Button grows icon={PlusIcon} label={t("workValue.create")} onPress={openNewJob} />
+            <Button grows icon={PlusIcon} label={t("workValue.add")} onPress={openNewJob} />
         </Row>
     );
 
@@ -47,7 +47,13 @@ export function WorkValueScreen(): ReactElement {
                         <List
                             data={evaluations}
                             keyExtractor={({ id }) => id}
-                            renderItem={({ item }) => <JobCard evaluation={item} highestScore={highest.score} />}
+                            renderItem={({ item }) => (
+                                <JobCard
+                                    evaluation={item}
+                                    highestScore={highest.score}
+                                    onPress={() => openJob(item.id)}
+                                />
+                            )}
                             ItemSeparatorComponent={CardGap}
                             ListFooterComponent={
                                 <AppText variant="caption" style={styles.explanation}>
@@ -61,7 +67,7 @@ export function WorkValueScreen(): ReactElement {
                             icon={ScalesIcon}
                             title={t("workValue.empty.title")}
                             message={t("workValue.empty.message")}>
-                            <Button icon={PlusIcon} label={t("workValue.create")} onPress={openNewJob} />
+                            <Button icon={PlusIcon} label={t("workValue.add")} onPress={openNewJob} />
                         </EmptyState>
                     )
                 }

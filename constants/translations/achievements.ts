@@ -3,11 +3,11 @@ import { defineMessages } from "./defineMessages";
 export const achievements = defineMessages({
     en: {
         title: "Achievements",
-        add: "Add achievement",
+        add: "Add an achievement",
         createTitle: "New achievement",
         editTitle: "Edit achievement",
         deleted: "Achievement deleted",
-        fields: { title: "Title", date: "Date", tags: "Tags", detail: "Detail" },
+        fields: { title: "Title", date: "Date", tags: "Tags", detail: "Details (optional)" },
         allTags: "All tags",
         detailPlaceholder: "What did you do, and what came of it?",
         tags: {
@@ -33,7 +33,7 @@ export const achievements = defineMessages({
             title: "No achievements yet",
             message: "Note your wins as they happen, and your next review writes itself.",
         },
-        noMatches: { title: "Nothing with this tag", message: "Choose another tag, or add an achievement." },
+        noMatches: { title: "No matching achievements", message: "Choose another tag, or add an achievement." },
         frog: {
             save: "Save “{{title}}” as an achievement",
             open: "“{{title}}” is saved as an achievement. Open it",
@@ -66,7 +66,7 @@ export const achievements = defineMessages({
         createTitle: "新建成就",
         editTitle: "编辑成就",
         deleted: "成就已删除",
-        fields: { title: "标题", date: "日期", tags: "标签", detail: "详情" },
+        fields: { title: "标题", date: "日期", tags: "标签", detail: "详情（选填）" },
         allTags: "全部标签",
         detailPlaceholder: "你做了什么，带来了什么结果？",
         tags: {
@@ -88,7 +88,7 @@ export const achievements = defineMessages({
         nextMilestone: "距离 {{milestone}} 项里程碑还差 {{remaining}} 项",
         allMilestones: "已达成全部里程碑",
         empty: { title: "还没有成就", message: "随手记下每一次进步，写述职时就不用发愁。" },
-        noMatches: { title: "这个标签下还没有成就", message: "换个标签看看，或添加一项成就。" },
+        noMatches: { title: "没有符合条件的成就", message: "换个标签看看，或添加一项成就。" },
         frog: {
             save: "将“{{title}}”保存为成就",
             open: "“{{title}}”已保存为成就，点按查看",

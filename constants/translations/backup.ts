@@ -92,7 +92,7 @@ export const backup = defineMessages({
         records: {
             jobs: "工作",
             salaryPresets: "工资预设",
-            meetings: "会议记录",
+            meetings: "会议成本记录",
             events: "日程",
             frogs: "青蛙",
             focusSessions: "专注记录",

@@ -9,7 +9,7 @@ export const calendar = defineMessages({
         progress: "{{completedCount}} of {{totalCount}} done",
         selected: "Selected",
         goToDate: "Go to date",
-        addEvent: "Add event",
+        addEvent: "Add an event",
         addEventOn: "Add an event on {{day}}",
         import: "Import a calendar",
         export: "Export the calendar",

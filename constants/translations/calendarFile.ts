@@ -119,7 +119,7 @@ export const calendarFile = defineMessages({
             new: "新日程",
             series: "重复日程",
             existing: "日历中已有",
-            existingCaption: "将会更新，并保留完成状态、类别和优先级",
+            existingCaption: "将会更新，并保留完成状态、分类和优先级",
             confirm_other: "导入 {{total}} 个日程",
             update: "更新日历",
             empty: "没有可导入的日程",

@@ -98,7 +98,7 @@ export const eventEditor = defineMessages({
             start: "开始",
             end: "结束",
             repeat: "重复",
-            category: "类别",
+            category: "分类",
             priority: "优先级",
             reminder: "提醒",
             sound: "声音",

@@ -59,7 +59,7 @@ export const frogs = defineMessages({
         editTitle: "编辑青蛙",
         text: "任务",
         placeholder: { day: "今天最重要的事是什么？", week: "本周最重要的事是什么？" },
-        deleted: "已删除青蛙",
+        deleted: "青蛙已删除",
         startFocus: "专注于{{text}}",
         limit: "最多三只。删除一只后才能再添加。",
         recent: { day: "最近几天", week: "最近几周" },

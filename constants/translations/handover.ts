@@ -49,7 +49,7 @@ export const handover = defineMessages({
             editTitle: "Edit item",
             text: "What needs doing",
             owner: "Owner (optional)",
-            note: "Note (optional)",
+            note: "Notes (optional)",
             hasDueDate: "Set a due date",
             dueDate: "Due",
             due: "Due: {{date}}",

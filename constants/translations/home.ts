@@ -4,7 +4,7 @@ export const home = defineMessages({
     en: {
         greetings: { morning: "Good morning", afternoon: "Good afternoon", evening: "Good evening" },
         rings: { focus: "Focus", frogs: "Frogs", events: "Events", none: "None" },
-        frogs: { title: "Today’s frogs", prompt: "Pick up to three tasks that matter most", add: "Add a frog" },
+        frogs: { title: "Today’s frogs", prompt: "Pick up to three tasks that matter most" },
         next: {
             title: "Up next",
             startsIn: "in {{duration}}",
@@ -15,7 +15,7 @@ export const home = defineMessages({
         prompts: {
             workValue: "Rate a job",
             salary: "Net pay",
-            meetingCost: "Price one",
+            meetingCost: "Add it up",
             calendar: "Plan today",
             pomodoro: "Start focus",
             frogs: "Pick three",
@@ -50,9 +50,9 @@ export const home = defineMessages({
     zh: {
         greetings: { morning: "早上好", afternoon: "下午好", evening: "晚上好" },
         rings: { focus: "专注", frogs: "青蛙", events: "日程", none: "暂无" },
-        frogs: { title: "今天的青蛙", prompt: "选出今天最重要的三件事", add: "添加一只青蛙" },
+        frogs: { title: "今天的青蛙", prompt: "选出今天最重要的三件事" },
         next: { title: "接下来", startsIn: "还有 {{duration}}", startsNow: "现在", prompt: "还没有安排，去添加日程" },
-        groups: { money: "收入", time: "时间", growth: "表达与成长" },
+        groups: { money: "收入与成本", time: "时间", growth: "表达与成长" },
         prompts: {
             workValue: "评估工作",
             salary: "算到手工资",
@@ -66,7 +66,7 @@ export const home = defineMessages({
             phrases: "把话说好",
             delayedSend: "先冷静一下",
             handover: "交接清单",
-            achievements: "记录成果",
+            achievements: "记录成就",
             learning: "收藏资料",
         },
         captions: {

@@ -6,9 +6,9 @@ export const meetingCost = defineMessages({
         modes: { duration: "By duration", timer: "Live timer" },
         prompt: "Enter who attends and what their time costs",
         total: "Total cost · {{duration}} of working time",
-        perMinute: "A minute",
-        perPerson: "A person",
-        perYear: "A year",
+        perMinute: "Per minute",
+        perPerson: "Per person",
+        perYear: "Per year",
         fields: {
             title: "Name (optional)",
             attendees: "Attendees",
@@ -62,7 +62,7 @@ export const meetingCost = defineMessages({
         perPerson: "每人",
         perYear: "每年",
         fields: {
-            title: "名称（可选）",
+            title: "名称（选填）",
             attendees: "参会人数",
             hourlyRate: "平均时薪",
             minutes: "时长",
@@ -87,7 +87,7 @@ export const meetingCost = defineMessages({
         },
         log: {
             title: "记录",
-            screenTitle: "会议记录",
+            screenTitle: "会议成本记录",
             save: "存入记录",
             saved: "已存入记录",
             showAll: "查看全部",
@@ -96,7 +96,7 @@ export const meetingCost = defineMessages({
             total_other: "{{count}} 场会议 · {{duration}}",
             deleted: "会议已删除",
             empty: {
-                title: "还没有会议记录",
+                title: "还没有记录过会议",
                 message: "保存会议后，可以看到它们累计花了多少。",
                 action: "计算一场会议",
             },

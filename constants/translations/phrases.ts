@@ -17,7 +17,7 @@ export const phrases = defineMessages({
             apology: "Apologies",
         },
         own: { title: "Your phrases", empty: "None of your own yet. Save what you write often." },
-        noMatches: { title: "No phrase matches", message: "Try another word, or add the phrase you had in mind." },
+        noMatches: { title: "No matching phrases", message: "Try another word, or add the phrase you had in mind." },
         fill: { compose: "Open in composer", duplicate: "Edit a copy" },
         editor: {
             createTitle: "New phrase",
@@ -45,7 +45,7 @@ export const phrases = defineMessages({
             apology: "道歉",
         },
         own: { title: "我的话术", empty: "还没有自己的话术。把用着顺手的说法存下来吧。" },
-        noMatches: { title: "没有找到相关话术", message: "换个词试试，或者自己添加一条。" },
+        noMatches: { title: "没有符合条件的话术", message: "换个词试试，或者自己添加一条。" },
         fill: { compose: "写成消息", duplicate: "创建副本并编辑" },
         editor: {
             createTitle: "新建话术",

@@ -113,7 +113,7 @@ export const pomodoro = defineMessages({
             dayTotal_other: "{{count}} 次，共 {{duration}}",
             noDistractions: "没有分心",
             distractionCount_other: "分心 {{count}} 次",
-            deleted: "已删除专注记录",
+            deleted: "专注记录已删除",
         },
         session: {
             title: "专注记录",
@@ -134,7 +134,7 @@ export const pomodoro = defineMessages({
             notEnoughData: "在两个不同时段各专注 {{count}} 次后，就能看出你何时最专注。",
             noDifference: "各时段暂时没有明显差别。",
             emptyTitle: "还没有可分析的记录",
-            emptyMessage: "完成一次专注后，即可查看完成率和分心情况。",
+            emptyMessage: "专注一次，就能看到完成率和分心情况。",
         },
         dayParts: { morning: "上午", afternoon: "下午", evening: "晚上", night: "深夜" },
         fewestDistractions: { morning: "上午最少", afternoon: "下午最少", evening: "晚上最少", night: "深夜最少" },

@@ -23,7 +23,7 @@ export const settings = defineMessages({
     },
     zh: {
         title: "设置",
-        sections: { money: "收入", timers: "计时", app: "应用", data: "你的数据" },
+        sections: { money: "货币与地区", timers: "计时", app: "应用", data: "你的数据" },
         currency: "默认货币",
         homeCountry: "常住国家或地区",
         homeCountryHint: "工作价值分按这里的物价来折算。",

@@ -17,7 +17,7 @@ export const statistics = defineMessages({
         focus: {
             title: "Focus",
             empty: "Finished focus sessions add up here.",
-            action: "Start focusing",
+            action: "Start focus",
         },
         balance: {
             title: "Work-life balance",
@@ -43,7 +43,7 @@ export const statistics = defineMessages({
             title: "Achievements",
             progress: "{{total}} of {{milestone}} towards the next milestone",
             empty: "Each win brings a milestone closer.",
-            action: "Note an achievement",
+            action: "Add an achievement",
         },
         learning: {
             title: "Learning completed",
@@ -94,8 +94,8 @@ export const statistics = defineMessages({
         achievements: {
             title: "成就",
             progress: "下一个里程碑：{{total}} / {{milestone}}",
-            empty: "每记下一项成就，就离下一个里程碑更近一步。",
-            action: "记录成就",
+            empty: "每一项成就都让里程碑更近一步。",
+            action: "添加成就",
         },
         learning: { title: "完成的学习", empty: "书签会在勾选完成的那天计入。", action: "查看书签" },
         breaks: { title: "休息次数", empty: "完成的每次微休息都会计入这里。", action: "设置休息提醒" },

@@ -3,10 +3,12 @@ import { defineMessages } from "./defineMessages";
 export const workValue = defineMessages({
     en: {
         title: "Work value",
-        create: "New job",
+        add: "Add a job",
+        createTitle: "New job",
         editTitle: "Edit job",
         deleted: "Job deleted",
         copyTitle: "{{title}} (copy)",
+        countryWithArticle: "the {{country}}",
         score: "Work value score",
         realHourly: "Real hourly wage",
         monthlyHours: "Hours a month",
@@ -100,10 +102,12 @@ export const workValue = defineMessages({
     },
     zh: {
         title: "工作价值",
-        create: "新建工作",
+        add: "添加工作",
+        createTitle: "新建工作",
         editTitle: "编辑工作",
         deleted: "工作已删除",
         copyTitle: "{{title}}（副本）",
+        countryWithArticle: "{{country}}",
         score: "工作价值分",
         realHourly: "实际时薪",
         monthlyHours: "每月工时",

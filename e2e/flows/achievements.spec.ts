@@ -4,7 +4,7 @@ import { test } from "@/e2e/support/app";
 
 test("an achievement survives a reload and appears under its tag in the review", async ({ app }) => {
     await app.openRoute("/achievements");
-    await app.pressButton("Add achievement");
+    await app.pressButton("Add an achievement");
     await app.fillFields({ Title: "Ran the workshop" });
     await app.getControl("checkbox", "Teamwork").click();
     await app.pressButton("Save");

@@ -4,7 +4,7 @@ import { test } from "@/e2e/support/app";
 
 test("a finished bookmark counts in this week's statistics", async ({ app, page }) => {
     await app.openRoute("/learning");
-    await app.pressButton("Add bookmark");
+    await app.pressButton("Add a bookmark");
     await app.fillFields({ Title: "Pivot tables", "Link (optional)": "example.com/page" });
     await app.pressButton("Save");
     await app.getControl("checkbox", "Pivot tables").click();

@@ -9,7 +9,7 @@ async function selectFromSearch(app: AppDriver, rowLabel: string, optionLabel: s
 }
 
 async function enterOffer(app: AppDriver, country: string, ratings: string[], fields: Record<string, string>) {
-    await app.pressButton("New job");
+    await app.pressButton("Add a job");
     await selectFromSearch(app, "Country", country);
     await app.pressButton("Bonus, remote days, leave and tax");
     await app.fillFields(fields);
