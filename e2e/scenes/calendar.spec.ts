@@ -30,6 +30,11 @@ defineScenes("calendar", async (app, captureScene) => {
     await app.pressButton(t("common.more"));
     await captureScene("calendar-menu");
 
+    await app.pressButton(t("calendar.goToDate"));
+    await captureScene("calendar-date-picker");
+
+    await app.pressButton(t("common.close"));
+    await app.pressButton(t("common.more"));
     await app.pressButton(t("calendar.filter.title"));
     await app.getControl("checkbox", t("events.categories.learning")).click();
     await captureScene("calendar-filter");
@@ -53,6 +58,10 @@ defineScenes("event editor", async (app, captureScene) => {
     await app.loadSampleData();
     await app.pressRow("Roadmap review");
     await captureScene("event-editor");
+
+    await app.pressRow(t("common.timeOf", { label: t("eventEditor.fields.start") }));
+    await captureScene("event-time-picker");
+    await app.pressButton(t("common.close"));
 
     await app.pressButton(t("common.more"));
     await captureScene("event-menu");

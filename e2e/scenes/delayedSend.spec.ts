@@ -19,6 +19,11 @@ defineScenes("delayed send queue", async (app, captureScene) => {
     await app.fillFields({ [t("delayedSend.composer.coolMin")]: "2000" });
     await captureScene("delayed-send-edit-invalid");
 
+    await app.fillFields({ [t("delayedSend.composer.coolMin")]: "1440" });
+    await app.pressButton(t("common.save"));
+    await app.pressButton(t("delayedSend.detail.extend"));
+    await captureScene("delayed-send-extend-limit");
+
     await app.openRoute("/delayed-send/sample-ready");
     await captureScene("delayed-send-ready");
 

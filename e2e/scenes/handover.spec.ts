@@ -34,6 +34,11 @@ defineScenes("handover checklists", async (app, captureScene) => {
 
     await app.pressButton(t("handover.menu.saveAsTemplate"));
     await captureScene("handover-save-template");
+
+    await app.pressButton(t("common.close"));
+    await app.pressButton(t("common.more"));
+    await app.pressButton(t("handover.menu.editVacation"));
+    await captureScene("handover-edit");
 });
 
 defineScenes("handover templates", async (app, captureScene) => {
@@ -42,6 +47,11 @@ defineScenes("handover templates", async (app, captureScene) => {
 
     await app.loadSampleData();
     await captureScene("handover-templates");
+
+    await app.pressButton(app.t("handover.templates.add"));
+    await app.pressButton(app.t("handover.builtInTitles.project"));
+    await captureScene("handover-template-new");
+    await app.pressButton(app.t("common.back"));
 
     await app.pressButton("Small project");
     await captureScene("handover-template-editor");

@@ -25,4 +25,7 @@ defineScenes("meeting cost", async (app, captureScene) => {
 
     await app.pressButton(t("meetingCost.log.showAll"));
     await captureScene("meeting-cost-log");
+
+    await app.pressRow("Sprint planning");
+    await captureScene("meeting-cost-log-menu");
 });

@@ -5,6 +5,10 @@ defineScenes("salary", async (app, captureScene) => {
     await app.openRoute("/salary");
     await captureScene("salary-empty");
 
+    await app.pressButton(t("salary.presets.create"));
+    await captureScene("salary-preset-new");
+    await app.pressButton(t("common.close"));
+
     await app.loadSampleData();
     await app.fillFields({ [t("salary.grossPay")]: "10000" });
     await app.getControl("radio", "Current job").click();

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { defineScenes } from "@/e2e/support/scenes";
 
 defineScenes("settings", async (app, captureScene) => {
@@ -6,10 +8,12 @@ defineScenes("settings", async (app, captureScene) => {
     await captureScene("settings");
 
     await app.pressRow(t("settings.currency"));
+    await expect(app.page.getByRole("radio").first()).toBeInViewport();
     await captureScene("settings-currency");
     await app.pressButton(t("common.close"));
 
     await app.pressRow(t("settings.homeCountry"));
+    await expect(app.page.getByRole("radio").first()).toBeInViewport();
     await captureScene("settings-country");
     await app.pressButton(t("common.close"));
 

@@ -6,7 +6,7 @@ defineScenes("work value form", async (app, captureScene) => {
     await captureScene("work-value-empty");
 
     await app.setFakeMode("unreachable");
-    await app.pressButton(t("workValue.create"));
+    await app.pressButton(t("workValue.add"));
     await app.pressButton(t("common.save"));
     await captureScene("work-value-form-invalid");
 
@@ -40,6 +40,10 @@ defineScenes("work value results", async (app, captureScene) => {
     await app.pressRow("Berlin offer");
     await captureScene("work-value-result");
 
+    await app.pressButton(t("common.edit"));
+    await captureScene("work-value-edit");
+    await app.pressButton(t("common.back"));
+
     await app.pressButton(t("common.more"));
     await captureScene("work-value-menu");
     await app.pressButton(t("common.close"));
@@ -52,5 +56,6 @@ defineScenes("work value results", async (app, captureScene) => {
     await captureScene("work-value-compare-offline");
 
     await app.setFakeMode("normal");
+    await app.getControl("button", t("workValue.compare.counterOffer")).waitFor();
     await captureScene("work-value-compare");
 });
