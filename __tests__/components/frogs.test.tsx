@@ -40,10 +40,13 @@ test("Week shows the frogs of the current week", async () => {
     expect(screen.getByRole("checkbox", { name: "Budget" })).toBeOnTheScreen();
 });
 
-test.each(["Previous day", "Yesterday, 1 of 1"])("%s shows the frogs of the day before", async (buttonName) => {
+test.each([
+    ["button", "Previous day"],
+    ["radio", "Yesterday, 1 of 1"],
+])("the %s %p shows the frogs of the day before", async (role, name) => {
     await renderWithFrog({ periodKey: "2027-03-11", done: true });
 
-    await pressButton(buttonName);
+    await pressControl(role, name);
 
     expect(screen.getByRole("checkbox", { name: "Budget" })).toBeChecked();
 });

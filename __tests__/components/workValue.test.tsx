@@ -10,6 +10,17 @@ import { fillFields, pressButton, pressControl } from "@/test/userActions";
 
 const OPTIONAL_TERMS = "Bonus, remote days, leave and tax";
 
+test.each([
+    ["DE", "EUR", "Prices in Germany"],
+    ["US", "USD", "Prices in the United States"],
+])("a job in %s paid in %s lists %p", async (countryCode, currency, expectedLabel) => {
+    const job = buildJob({ countryCode, currency });
+
+    await renderApp(`/work-value/${job.id}`, await createServicesWithJobs(job));
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
 describe("the form", () => {
     let services;
 

@@ -5,13 +5,13 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Flex";
 import { Touchable } from "@/components/ui/Touchable";
-import { ICON_SIZE } from "@/constants/layout";
+import { ICON_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 
 export function AddPrompt({ label, href }: { label: string; href: Href }): ReactElement {
     const colors = useColors();
     return (
-        <Touchable onPress={() => router.navigate(href)}>
+        <Touchable onPress={() => router.navigate(href)} style={{ paddingVertical: SPACING.sm }}>
             <Row gap="md">
                 <PlusCircleIcon size={ICON_SIZE.lg} color={colors.accentText} />
                 <Column grows>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Checkbox } from "@/components/ui/Checkbox";
 import { Column, Row } from "@/components/ui/Flex";
@@ -8,6 +9,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
 import { TaskTitle } from "@/components/ui/TaskTitle";
 import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
 import { useFrogs, useSetFrogDone } from "@/hooks/useFrogs";
 import { FROG_SLOTS } from "@/utils/frogs";
@@ -32,13 +34,11 @@ export function TodayFrogs(): ReactElement {
                                     isChecked={frog.done}
                                     onChange={(done) => setFrogDone.mutate({ id: frog.id, done })}
                                 />
-                                <Column grows>
-                                    <Touchable onPress={() => router.navigate("/frogs")}>
-                                        <TaskTitle variant="body" isDone={frog.done} numberOfLines={2}>
-                                            {frog.text}
-                                        </TaskTitle>
-                                    </Touchable>
-                                </Column>
+                                <Touchable onPress={() => router.navigate("/frogs")} style={styles.title}>
+                                    <TaskTitle variant="body" isDone={frog.done} numberOfLines={2}>
+                                        {frog.text}
+                                    </TaskTitle>
+                                </Touchable>
                             </Row>
                         ))}
                         {frogs.length < FROG_SLOTS.length && (
@@ -53,3 +53,7 @@ export function TodayFrogs(): ReactElement {
         </Column>
     );
 }
+
+const styles = StyleSheet.create({
+    title: { flex: 1, paddingVertical: SPACING.sm },
+});

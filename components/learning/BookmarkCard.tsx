@@ -8,6 +8,7 @@ import { Checkbox } from "@/components/ui/Checkbox";
 import { Row } from "@/components/ui/Flex";
 import { TaskTitle } from "@/components/ui/TaskTitle";
 import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
 import { useSetBookmarkDone } from "@/hooks/useBookmarks";
 import { type Bookmark, getSiteName } from "@/utils/bookmarks";
 
@@ -25,7 +26,7 @@ export function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElem
     const categoryLabel = t(`learning.categories.${bookmark.category}`);
     const caption = url ? `${categoryLabel} · ${getSiteName(url)}` : categoryLabel;
     return (
-        <Card>
+        <Card style={styles.card}>
             <Row gap="md">
                 <Checkbox
                     label={title}
@@ -44,12 +45,13 @@ export function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElem
                         {caption}
                     </AppText>
                 </Touchable>
-                <OpenLinkButton bookmark={bookmark} />
+                <OpenLinkButton variant="plain" bookmark={bookmark} />
             </Row>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
+    card: { paddingRight: SPACING.xs },
     content: { flex: 1 },
 });

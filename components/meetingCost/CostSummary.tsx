@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { type Control, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Figure } from "@/components/ui/Figure";
-import { Column, Row } from "@/components/ui/Flex";
+import { Figure, FigureRow } from "@/components/ui/Figure";
+import { Column } from "@/components/ui/Flex";
 import { HeroFigure } from "@/components/ui/HeroFigure";
 import { useClockValue } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -57,13 +57,13 @@ export function CostSummary({ control, usesTimer, timer }: CostSummaryProps): Re
     return (
         <Column gap="lg">
             <HeroFigure value={formatCost(costs?.total)} caption={getCaption()} color={figureColor} />
-            <Row gap="xl" wraps>
+            <FigureRow>
                 <Figure value={formatCost(costs?.perMinute)} label={t("meetingCost.perMinute")} color={figureColor} />
                 <Figure value={formatCost(costs?.perPerson)} label={t("meetingCost.perPerson")} color={figureColor} />
                 {values.timesPerYear !== 0 && (
                     <Figure value={formatCost(costs?.perYear, 0)} label={t("meetingCost.perYear")} color="accentText" />
                 )}
-            </Row>
+            </FigureRow>
         </Column>
     );
 }

@@ -15,9 +15,9 @@ import { useSettings } from "@/hooks/useSettings";
 import { type MeetingInput, meetingInputSchema, type MeetingTimer } from "@/utils/meetingCost";
 
 import { CostSummary } from "./CostSummary";
+import { FrequencyRow } from "./FrequencyRow";
 import { LogButton } from "./LogButton";
 import { RecentMeetings } from "./RecentMeetings";
-import { FrequencyRow } from "./FrequencyRow";
 import { TimerButtons } from "./TimerButtons";
 
 const MODES = ["duration", "timer"] as const;

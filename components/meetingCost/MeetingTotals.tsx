@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Figure } from "@/components/ui/Figure";
-import { Column, Row } from "@/components/ui/Flex";
+import { Figure, FigureRow } from "@/components/ui/Figure";
+import { Column } from "@/components/ui/Flex";
 import { HeroFigure } from "@/components/ui/HeroFigure";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useMeetingTotals } from "@/hooks/useMeetings";
@@ -17,7 +17,7 @@ export function MeetingTotals({ isProminent }: MeetingTotalsProps): ReactElement
     const { formatMoney, formatDuration } = useFormatter();
     const { data: totals = [] } = useMeetingTotals();
     return (
-        <Row gap="xl" wraps>
+        <FigureRow>
             {totals.map(({ currency, cost, minutes, meetingCount }) => {
                 const value = formatMoney(cost, currency);
                 const label = t("meetingCost.log.total", { count: meetingCount, duration: formatDuration(minutes) });
@@ -29,6 +29,6 @@ export function MeetingTotals({ isProminent }: MeetingTotalsProps): ReactElement
                     <Figure key={currency} value={value} label={label} />
                 );
             })}
-        </Row>
+        </FigureRow>
     );
 }

@@ -12,8 +12,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useClockValue } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSetBreaksEnabled, useSetBreaksPaused } from "@/hooks/useMicroBreaks";
-import { parseTimeOfDay } from "@/utils/timeOfDay";
 import type { BreakSettings } from "@/utils/microBreaks";
+import { parseTimeOfDay } from "@/utils/timeOfDay";
 import { describeWeekdays } from "@/utils/weekdays";
 
 import { ScheduleSheet } from "./ScheduleSheet";

@@ -8,10 +8,10 @@ import { Screen } from "@/components/ui/Screen";
 import { useBreakSettings } from "@/hooks/useMicroBreaks";
 import { type Exercise, exerciseSchema } from "@/utils/microBreaks";
 
+import { BreakSettingRows } from "./BreakSettingRows";
 import { ExerciseGrid } from "./ExerciseGrid";
 import { ExerciseSheet } from "./ExerciseSheet";
 import { NextBreakSummary } from "./NextBreakSummary";
-import { BreakSettingRows } from "./BreakSettingRows";
 
 export function MicroBreakScreen(): ReactElement {
     const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { DividedGroup } from "@/components/ui/Divider";
 import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 import { useUpdateBreakSettings } from "@/hooks/useMicroBreaks";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { getTimeOfDay, parseTimeOfDay } from "@/utils/timeOfDay";
 import { type BreakSettings, breakSettingsSchema } from "@/utils/microBreaks";
+import { getTimeOfDay, parseTimeOfDay } from "@/utils/timeOfDay";
 
 interface FieldProps {
     control: Control<BreakSettings>;

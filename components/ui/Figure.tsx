@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import type { TextColor } from "@/constants/colors";
+import { SPACING } from "@/constants/layout";
 
 import { AppText } from "./AppText";
-import { Column } from "./Flex";
+import { Column, Row } from "./Flex";
 
 interface FigureProps {
     value: string;
@@ -22,3 +24,15 @@ export function Figure({ value, label, color }: FigureProps): ReactElement {
         </Column>
     );
 }
+
+export function FigureRow({ children }: { children: ReactNode }): ReactElement {
+    return (
+        <Row wraps style={styles.row}>
+            {children}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { columnGap: SPACING.xl, rowGap: SPACING.md },
+});

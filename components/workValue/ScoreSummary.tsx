@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { RankedEvaluation } from "@/api/jobEvaluations";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
-import { Figure } from "@/components/ui/Figure";
-import { Column, Row } from "@/components/ui/Flex";
+import { Figure, FigureRow } from "@/components/ui/Figure";
+import { Column } from "@/components/ui/Flex";
 import { HeroFigure } from "@/components/ui/HeroFigure";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getScoringPair } from "@/utils/jobEvaluations";
@@ -45,13 +45,13 @@ export function ScoreSummary({ evaluation, jobCount }: ScoreSummaryProps): React
             )}
             {score === null && <RateNotice pair={getScoringPair(evaluation)} />}
             {realHourly <= 0 && <Banner tone="error" message={t("workValue.negativeWage")} />}
-            <Row gap="xxl" wraps>
+            <FigureRow>
                 <Figure value={formatMoney(realHourly, currency)} label={t("workValue.realHourly")} color={wageColor} />
                 <Figure
                     value={formatDuration(Math.round(monthlyHours) * 60)}
                     label={t("workValue.result.hoursCaption")}
                 />
-            </Row>
+            </FigureRow>
         </Column>
     );
 }

@@ -1,9 +1,12 @@
+import { expect } from "@playwright/test";
+
 import { defineScenes } from "@/e2e/support/scenes";
 import { EXERCISES } from "@/utils/microBreaks";
 
 defineScenes("micro break", async (app, captureScene) => {
     const { t } = app;
     await app.openRoute("/micro-break?exercise=neckRotation");
+    await expect(app.getControl("button", t("microBreak.skip"))).toBeInViewport();
     await captureScene("micro-break-reminder");
 
     await app.pressButton(t("microBreak.skip"));
