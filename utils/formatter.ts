@@ -5,8 +5,9 @@ import type { Language } from "@/constants/translations";
 import { I18N_INSTANCES } from "./i18n";
 import { type DeviceLocale, getDateLocaleTag } from "./locale";
 import { memoize } from "./memoize";
-import { getMinorUnitDigits, roundToMinorUnit } from "./money";
+import { getMinorUnitDigits, roundToDigits, roundToMinorUnit } from "./money";
 import { getPeriodRange, padNumber, type Period, shiftPeriod } from "./periods";
+import { findIntlZoneName } from "./timeZones";
 
 /** Shown in place of a figure that cannot be calculated. */
 export const MISSING_VALUE = "–";
@@ -23,6 +24,8 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
+
+type NumberOptions = Intl.NumberFormatOptions & { maximumFractionDigits: number };
 
 export interface Formatter {
     /** Without `fractionDigits`, shows as many as the value needs, up to two. */
@@ -58,6 +61,7 @@ function getTimeOptions({ uses24HourClock }: DeviceLocale): Intl.DateTimeFormatO
 export function createFormatter(language: Language, locale: DeviceLocale, timeZone: string): Formatter {
     const { t } = I18N_INSTANCES[language];
     const dateLocaleTag = getDateLocaleTag(language, locale);
+    const zoneName = findIntlZoneName(timeZone);
     const timeFormat = resolveDateTimeFormat(getTimeOptions(locale));
     const dayNamesByOffset = new Map<number, string>([
         [-1, t("common.yesterday")],
@@ -65,12 +69,14 @@ export function createFormatter(language: Language, locale: DeviceLocale, timeZo
         [1, t("common.tomorrow")],
     ]);
 
-    function applyNumberFormat(value: number, options: Intl.NumberFormatOptions): string {
-        return getNumberFormat(JSON.stringify([locale.languageTag, options])).format(value);
+    /** Rounds `value` first, because Hermes on iOS rounds halves to even. */
+    function applyNumberFormat(value: number, options: NumberOptions): string {
+        const digitCount = options.maximumFractionDigits + (options.style === "percent" ? 2 : 0);
+        return getNumberFormat(JSON.stringify([locale.languageTag, options])).format(roundToDigits(value, digitCount));
     }
 
     function resolveDateTimeFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-        return getDateTimeFormat(JSON.stringify([dateLocaleTag, { ...options, timeZone }]));
+        return getDateTimeFormat(JSON.stringify([dateLocaleTag, { ...options, timeZone: zoneName }]));
     }
 
     function formatNumber(value: number, fractionDigits?: number): string {

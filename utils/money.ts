@@ -11,8 +11,13 @@ export function removeFloatError(value: number): number {
     return Number(value.toPrecision(15));
 }
 
-/** Rounds `amount` to the minor unit of `currency`, halves upward. */
+/** Rounds `value` to `digitCount` fraction digits, halves away from zero. The result is never negative zero. */
+export function roundToDigits(value: number, digitCount: number): number {
+    const scale = 10 ** digitCount;
+    const magnitude = Math.round(removeFloatError(Math.abs(value) * scale)) / scale;
+    return value < 0 && magnitude > 0 ? -magnitude : magnitude;
+}
+
 export function roundToMinorUnit(amount: number, currency: string): number {
-    const scale = 10 ** getMinorUnitDigits(currency);
-    return Math.round(removeFloatError(amount * scale)) / scale;
+    return roundToDigits(amount, getMinorUnitDigits(currency));
 }

@@ -7,6 +7,20 @@ import { memoize } from "./memoize";
 /** Offsets are cached per interval of this length, which is assumed to contain at most one transition. */
 const INTERVAL_MS = 7 * DAY_MS;
 
+/** Hermes accepts only the zone names that the system lists, and the lists differ between systems and versions. */
+const ZONE_ALIASES = new Map([
+    ["America/Nuuk", "America/Godthab"],
+    ["Asia/Kolkata", "Asia/Calcutta"],
+    ["Asia/Saigon", "Asia/Ho_Chi_Minh"],
+    ["Etc/UTC", "UTC"],
+    ["Europe/Kiev", "Europe/Kyiv"],
+    ["Europe/Kyiv", "Europe/Kiev"],
+    ["US/Central", "America/Chicago"],
+    ["US/Eastern", "America/New_York"],
+    ["US/Mountain", "America/Denver"],
+    ["US/Pacific", "America/Los_Angeles"],
+]);
+
 interface OffsetInterval {
     offsetBefore: number;
     transition: number;
@@ -26,6 +40,20 @@ const getWallTimeFormat = memoize(
             second: "numeric",
         }),
 );
+
+function isAcceptedByIntl(timeZone: string): boolean {
+    try {
+        getWallTimeFormat(timeZone);
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/** Returns the name under which Intl accepts the IANA zone `timeZone`, or undefined if there is none. */
+export function findIntlZoneName(timeZone: string): string | undefined {
+    return [timeZone, ZONE_ALIASES.get(timeZone)].find((name) => name !== undefined && isAcceptedByIntl(name));
+}
 
 function readZoneOffset(instant: number, timeZone: string): number {
     const parts = getWallTimeFormat(timeZone).formatToParts(instant);
@@ -52,13 +80,14 @@ function findTransition(start: number, offsetBefore: number, timeZone: string): 
  * once per interval, not once per instant.
  */
 const getOffsetReader = memoize((timeZone: string): ((instant: number) => number) => {
-    if (timeZone === "UTC") return () => 0;
-    const getBoundaryOffset = memoize((index: number) => readZoneOffset(index * INTERVAL_MS, timeZone));
+    const zoneName = findIntlZoneName(timeZone) ?? timeZone;
+    if (zoneName === "UTC") return () => 0;
+    const getBoundaryOffset = memoize((index: number) => readZoneOffset(index * INTERVAL_MS, zoneName));
     const getInterval = memoize((index: number): OffsetInterval => {
         const offsetBefore = getBoundaryOffset(index);
         const offsetAfter = getBoundaryOffset(index + 1);
         const hasTransition = offsetBefore !== offsetAfter;
-        const transition = hasTransition ? findTransition(index * INTERVAL_MS, offsetBefore, timeZone) : Infinity;
+        const transition = hasTransition ? findTransition(index * INTERVAL_MS, offsetBefore, zoneName) : Infinity;
         return { offsetBefore, transition, offsetAfter };
     });
     return (instant) => {
@@ -69,12 +98,7 @@ const getOffsetReader = memoize((timeZone: string): ((instant: number) => number
 
 /** Returns true if the device knows the IANA zone `timeZone`. */
 export function isValidTimeZone(timeZone: string): boolean {
-    try {
-        getWallTimeFormat(timeZone);
-        return true;
-    } catch {
-        return false;
-    }
+    return findIntlZoneName(timeZone) !== undefined;
 }
 
 /** Returns the milliseconds by which `timeZone` is ahead of UTC at `instant`. */

@@ -54,3 +54,24 @@ test.each([
 ])("a timer at %d seconds shows %s", (seconds, expected) => {
     expect(formatTimer(seconds)).toBe(expected);
 });
+
+test.each([
+    ["3", () => formatter.formatNumber(2.5, 0)],
+    ["-3", () => formatter.formatNumber(-2.5, 0)],
+    ["13%", () => formatter.formatPercent(0.125)],
+    ["¥1,235", () => formatter.formatMoney(1234.5, "JPY")],
+])("a half rounds away from zero to %s", (expected, formatValue) => {
+    expect(formatValue()).toBe(expected);
+});
+
+test("a negative value that rounds to zero has no sign", () => {
+    expect(formatter.formatPercent(-0.001)).toBe("0%");
+});
+
+test("times are formatted in a device zone that the system does not list", () => {
+    expect(createFormatter("en", LOCALES["en-US"], "Asia/Kolkata").formatTime(FRIDAY_AFTERNOON)).toBe("19:35");
+});
+
+test("a device zone that Intl refuses falls back to Intl's default zone", () => {
+    expect(createFormatter("en", LOCALES["en-US"], "GMT+00:00").formatTime(FRIDAY_AFTERNOON)).toBe("14:05");
+});

@@ -45,3 +45,11 @@ describe.each([...TIME_ZONES, "Australia/Lord_Howe", "America/Santiago", "Africa
         expect(differingHours).toEqual([]);
     });
 });
+
+test.each([
+    ["Asia/Kolkata", 5.5],
+    ["US/Pacific", -8],
+    ["Europe/Kyiv", 2],
+])("%s, which some systems do not list, is %d hours ahead of UTC in January", (timeZone, expected) => {
+    expect(getZoneOffset(Date.parse("2027-01-15T12:00Z"), timeZone) / HOUR_MS).toBe(expected);
+});
