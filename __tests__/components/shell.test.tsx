@@ -67,6 +67,16 @@ test("an open sheet hides its screen from screen readers", async () => {
     expect(screen.getByRole("heading")).toHaveTextContent("New preset");
 });
 
+test("pressing a notification closes an open confirmation", async () => {
+    const { notifier } = await renderApp("/settings");
+    await pressButton("Erase all data");
+
+    await act(() => notifier.emitEvent("pressed", { target: { kind: "pomodoro" } }));
+    await flushUpdates();
+
+    expect(screen.queryByRole("button", { name: "Erase" })).toBeNull();
+});
+
 if (Platform.OS === "android") {
     test("the hardware back button closes a sheet and stays on its screen", async () => {
         await renderApp("/salary");
