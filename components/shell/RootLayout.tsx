@@ -20,7 +20,16 @@ function BackgroundEffects(): null {
 
 function RootNavigator(): ReactElement {
     const colors = useColors();
-    return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />;
+    return (
+        <Stack
+            screenOptions={({ route }) => ({
+                headerShown: false,
+                contentStyle: { backgroundColor: colors.page },
+                // From iOS 26 a swipe anywhere navigates back, which would replace the swipe to the previous period.
+                ...(route.name === "calendar" && { fullScreenGestureEnabled: false }),
+            })}
+        />
+    );
 }
 
 export function RootLayout(): ReactElement {
