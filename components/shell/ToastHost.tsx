@@ -1,7 +1,8 @@
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -50,20 +51,27 @@ const TOAST_CONFIG: ToastConfig = {
     error: (parameters) => <ToastBody {...parameters} />,
 };
 
-/** Bottom toasts sit above a screen's main button. */
+/** Bottom toasts sit above a screen's main button and above the keyboard, which the library avoids only on iOS. */
 export function ToastHost(): ReactElement {
     const insets = useSafeAreaInsets();
     return (
-        <Toast
-            config={TOAST_CONFIG}
-            type="info"
-            topOffset={insets.top + SPACING.sm}
-            bottomOffset={insets.bottom + CONTROL_HEIGHT + SPACING.xxl}
-        />
+        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+            <View style={styles.toastArea}>
+                <Toast
+                    config={TOAST_CONFIG}
+                    type="info"
+                    topOffset={insets.top + SPACING.sm}
+                    bottomOffset={insets.bottom + CONTROL_HEIGHT + SPACING.xxl}
+                    avoidKeyboard={false}
+                />
+            </View>
+        </KeyboardAvoidingView>
     );
 }
 
 const styles = StyleSheet.create({
+    overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+    toastArea: { flex: 1, pointerEvents: "box-none" },
     toast: {
         alignSelf: "stretch",
         minHeight: CONTROL_HEIGHT,

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, TextInput, View } from "react-native";
 
 import { GUTTER, SPACING } from "@/constants/layout";
@@ -20,25 +20,27 @@ export function SheetScrollView({ isTopSheet, bottomInset, children }: SheetScro
     const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
     const contentRef = useRef<View>(null);
 
+    const scrollToFocusedField = useCallback((): void => {
+        if (!isTopSheet || !Keyboard.isVisible() || !contentRef.current) return;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+            scrollRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) }),
+        );
+    }, [isTopSheet]);
+
     useEffect(() => {
-        if (!isTopSheet) return;
-        function scrollToFocusedField(): void {
-            if (!contentRef.current) return;
-            TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
-                scrollRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) }),
-            );
-        }
         const subscription = Keyboard.addListener("keyboardDidShow", () =>
             setTimeout(scrollToFocusedField, SCROLL_DELAY_MS),
         );
         return () => subscription.remove();
-    }, [isTopSheet]);
+    }, [scrollToFocusedField]);
 
     return (
         <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View
                 ref={contentRef}
                 collapsable={false}
+                // A multiline field grows as lines are added, which would move its caret behind the footer.
+                onLayout={scrollToFocusedField}
                 style={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}>
                 {children}
             </View>
