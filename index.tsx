@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { registerRootComponent } from "expo";
+import { registerRootComponent, reloadAppAsync } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
@@ -15,6 +15,7 @@ import { createDatabase } from "@/api/database/database";
 import { MIGRATIONS } from "@/api/database/migrationList";
 import { handleNotificationEvent } from "@/api/notifications/handleEvent";
 import type { Services } from "@/api/services";
+import { TimeZoneReloader } from "@/components/shell/TimeZoneReloader";
 
 import { App } from "./App";
 
@@ -28,9 +29,14 @@ const services: Services = {
     filePicker: systemFilePicker,
 };
 const nativeInputs = { DateTimePicker, SheetTextInput: BottomSheetTextInput };
+const launchTimeZone = systemClock.getTimeZone();
 
 function PhoneApp(): ReactElement {
-    return <App services={services} nativeInputs={nativeInputs} />;
+    return (
+        <App services={services} nativeInputs={nativeInputs}>
+            <TimeZoneReloader launchTimeZone={launchTimeZone} reloadApp={reloadAppAsync} />
+        </App>
+    );
 }
 
 void preventAutoHideAsync();

@@ -25,12 +25,13 @@ export async function flushUpdates(durationMs = 0) {
     for (let pass = 0; pass < FLUSH_PASS_COUNT; pass++) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
-/** Renders the real routes at `initialUrl` and returns the services. */
-export async function renderApp(initialUrl = "/", existingServices?: TestServices) {
+/** Renders the real routes at `initialUrl`, with `overlay` beside them, and returns the services. */
+export async function renderApp(initialUrl = "/", existingServices?: TestServices, overlay?: ReactNode) {
     const services = existingServices ?? (await createTestServices());
     const wrapper = ({ children }: { children: ReactNode }) => (
         <AppProviders services={services} nativeInputs={nativeInputs}>
             {children}
+            {overlay}
         </AppProviders>
     );
     renderRouter("./app", { initialUrl, wrapper });

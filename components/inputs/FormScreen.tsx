@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
+import { useReloadBlock } from "@/contexts/reloadBlocks";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
@@ -29,6 +30,7 @@ export function FormScreen<Values extends FieldValues>({
     const confirmDiscard = useDiscardConfirmation();
     const { isDirty } = useFormState({ control: form.control });
     const { submitForm, isSubmitted } = useFormSubmit(form, onSubmit);
+    useReloadBlock(isDirty);
 
     usePreventRemove(isDirty && !isSubmitted, async ({ data }) => {
         if (await confirmDiscard()) navigation.dispatch(data.action);

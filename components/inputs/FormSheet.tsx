@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { Sheet, type SheetProps } from "@/components/ui/Sheet";
+import { useReloadBlock } from "@/contexts/reloadBlocks";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
@@ -33,6 +34,7 @@ export function FormSheet<Values extends FieldValues>({
     const confirmDiscard = useDiscardConfirmation();
     const { isDirty } = useFormState({ control: form.control });
     const { submitForm } = useFormSubmit(form, (values) => onSubmit(values).then(() => onClose()));
+    useReloadBlock(isDirty);
 
     async function requestClose(): Promise<void> {
         if (!isDirty || (await confirmDiscard())) onClose();

@@ -8,6 +8,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
 import { TEXT_VARIANTS, TYPEFACES } from "@/constants/typography";
 import { useNativeInputs } from "@/contexts/nativeInputs";
 import { usePreferences } from "@/contexts/preferences";
+import { useReloadBlock } from "@/contexts/reloadBlocks";
 import { useColors } from "@/hooks/useColors";
 
 import { Field } from "./Field";
@@ -20,6 +21,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactElemen
     const { language, colorScheme } = usePreferences();
     const { SheetTextInput } = useNativeInputs();
     const Input: ComponentType<BareInputProps> = useContext(SheetFrameContext) ? SheetTextInput : TextInput;
+    useReloadBlock(Boolean(inputProps.value));
     return (
         <Input
             placeholderTextColor={colors.secondaryText}

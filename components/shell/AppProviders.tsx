@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import type { Services } from "@/api/services";
 import { type NativeInputs, NativeInputsContext } from "@/contexts/nativeInputs";
+import { ReloadBlocksProvider } from "@/contexts/reloadBlocks";
 import { ServicesContext } from "@/contexts/services";
 
 import { PreferencesProvider } from "./PreferencesProvider";
@@ -36,7 +37,9 @@ export function AppProviders({
                 <ServicesContext value={services}>
                     <NativeInputsContext value={nativeInputs}>
                         <QueryClientProvider client={queryClient}>
-                            <PreferencesProvider>{children}</PreferencesProvider>
+                            <PreferencesProvider>
+                                <ReloadBlocksProvider>{children}</ReloadBlocksProvider>
+                            </PreferencesProvider>
                         </QueryClientProvider>
                     </NativeInputsContext>
                 </ServicesContext>
