@@ -91,7 +91,10 @@ function SheetPanel({
                             {children}
                         </SheetScrollView>
                     ) : (
-                        <View style={[styles.fixedContent, { paddingBottom: bottomInset }]}>{children}</View>
+                        // The sheet has no height until it is measured, and an unbounded List mounts every row.
+                        <View style={[styles.fixedContent, { maxHeight: windowHeight, paddingBottom: bottomInset }]}>
+                            {children}
+                        </View>
                     )}
                 </BottomSheet>
             </SheetFrameContext>
