@@ -2,7 +2,7 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -54,24 +54,22 @@ const TOAST_CONFIG: ToastConfig = {
 /** Bottom toasts sit above a screen's main button and above the keyboard, which the library avoids only on iOS. */
 export function ToastHost(): ReactElement {
     const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-            <View style={styles.toastArea}>
-                <Toast
-                    config={TOAST_CONFIG}
-                    type="info"
-                    topOffset={insets.top + SPACING.sm}
-                    bottomOffset={insets.bottom + CONTROL_HEIGHT + SPACING.xxl}
-                    avoidKeyboard={false}
-                />
-            </View>
-        </KeyboardAvoidingView>
+        <View style={[styles.overlay, { bottom: keyboardHeight }]}>
+            <Toast
+                config={TOAST_CONFIG}
+                type="info"
+                topOffset={insets.top + SPACING.sm}
+                bottomOffset={insets.bottom + CONTROL_HEIGHT + SPACING.xxl}
+                avoidKeyboard={false}
+            />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
-    toastArea: { flex: 1, pointerEvents: "box-none" },
     toast: {
         alignSelf: "stretch",
         minHeight: CONTROL_HEIGHT,
