@@ -1,3 +1,4 @@
+import { Picker } from "@react-native-picker/picker";
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
@@ -86,5 +87,17 @@ if (Platform.OS === "android") {
         await flushUpdates();
 
         expect(screen.getByRole("heading", { name: "Salary" })).toBeOnTheScreen();
+    });
+}
+
+if (Platform.OS === "ios") {
+    test("the picker wheel holds a selection before it is saved", async () => {
+        await renderApp("/settings");
+        await pressButton(/^Language, /);
+
+        act(() => screen.UNSAFE_getByType(Picker).props.onValueChange("en", 1));
+
+        expect(screen.UNSAFE_getByType(Picker).props.selectedValue).toBe("en");
+        await flushUpdates();
     });
 }

@@ -1,4 +1,4 @@
-import { Picker } from "@react-native-picker/picker";
+import { Picker, type PickerProps } from "@react-native-picker/picker";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
@@ -15,6 +15,26 @@ interface PickerRowProps<Value> extends Pick<ListRowProps, "label" | "caption" |
     onChange: (value: Value) => void;
 }
 
+/**
+ * Holds the selection inside the sheet. `selectedValue` reaches the sheet one render late, and Picker would turn the
+ * wheel back to the stale value in between.
+ */
+function Wheel({ selectedValue, onValueChange, ...pickerProps }: PickerProps<string>): ReactElement {
+    const colors = useColors();
+    const [wheelValue, setWheelValue] = useState(selectedValue);
+    return (
+        <Picker
+            {...pickerProps}
+            selectedValue={wheelValue}
+            onValueChange={(value, index) => {
+                setWheelValue(value);
+                onValueChange?.(value, index);
+            }}
+            itemStyle={{ color: colors.text }}
+        />
+    );
+}
+
 /** A row that opens the system picker: a wheel in a sheet on iOS, a dialog on Android. */
 export function PickerRow<Value extends string | number | null>({
     values,
@@ -24,7 +44,6 @@ export function PickerRow<Value extends string | number | null>({
     ...rowProps
 }: PickerRowProps<Value>): ReactElement {
     const { t } = useTranslation();
-    const colors = useColors();
     const pickerRef = useRef<Picker<string>>(null);
     const [isWheelOpen, setIsWheelOpen] = useState(false);
     const usesWheel = Platform.OS === "ios";
@@ -40,31 +59,29 @@ export function PickerRow<Value extends string | number | null>({
     }
 
     const closeWheel = (): void => setIsWheelOpen(false);
-    const picker = (
-        <Picker
-            ref={pickerRef}
-            accessibilityLabel={rowProps.label}
-            prompt={rowProps.label}
-            selectedValue={String(selectedValue)}
-            onValueChange={(_value, index) => selectIndex(index)}
-            itemStyle={{ color: colors.text }}
-            style={!usesWheel && styles.dialogPicker}>
-            {values.map((value) => (
-                <Picker.Item key={String(value)} value={String(value)} label={getLabel(value)} />
-            ))}
-        </Picker>
-    );
+    const pickerProps: PickerProps<string> = {
+        accessibilityLabel: rowProps.label,
+        selectedValue: String(selectedValue),
+        onValueChange: (_value, index) => selectIndex(index),
+        children: values.map((value) => (
+            <Picker.Item key={String(value)} value={String(value)} label={getLabel(value)} />
+        )),
+    };
 
     return (
         <View>
             <ListRow {...rowProps} value={getLabel(selectedValue)} onPress={openPicker} />
-            {!usesWheel && <View style={styles.transparentOverlay}>{picker}</View>}
+            {!usesWheel && (
+                <View style={styles.transparentOverlay}>
+                    <Picker {...pickerProps} ref={pickerRef} prompt={rowProps.label} style={styles.dialogPicker} />
+                </View>
+            )}
             {isWheelOpen && (
                 <Sheet
                     title={rowProps.label}
                     onClose={closeWheel}
                     footer={<Button label={t("common.done")} onPress={closeWheel} />}>
-                    {picker}
+                    <Wheel {...pickerProps} />
                 </Sheet>
             )}
         </View>
