@@ -11,6 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { ICON_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { ChecklistSummary } from "@/utils/handover";
 import { describeChecklist } from "@/utils/handoverText";
 
@@ -20,8 +21,10 @@ export function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): R
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
+    const hasLargeText = useHasLargeText();
     const { id, type, title, doneCount, itemCount } = checklist;
     const TypeIcon = TYPE_ICONS[type];
+    const fraction = <AppText variant="figure">{t("common.fraction", { part: doneCount, total: itemCount })}</AppText>;
     return (
         <Touchable onPress={() => router.navigate({ pathname: "/handover/[id]", params: { id } })}>
             <Card style={styles.card}>
@@ -32,8 +35,9 @@ export function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): R
                             {title}
                         </AppText>
                         <AppText variant="caption">{describeChecklist(checklist, t, formatter)}</AppText>
+                        {hasLargeText && fraction}
                     </Column>
-                    <AppText variant="figure">{t("common.fraction", { part: doneCount, total: itemCount })}</AppText>
+                    {!hasLargeText && fraction}
                 </Row>
                 <ProgressBar progress={doneCount / Math.max(1, itemCount)} />
             </Card>

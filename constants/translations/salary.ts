@@ -28,7 +28,7 @@ export const salary = defineMessages({
         takeHome: "到手",
         summary: "每月到手 · 全年 {{annual}}",
         prompt: "输入月薪和比例，即可算出到手工资",
-        invalidPrompt: "请检查下方的输入，再查看到手工资",
+        invalidPrompt: "下方的输入有误，修改后即可算出到手工资",
         chartSummary: "到手工资占税前的 {{percent}}",
         rates: { taxPct: "个人所得税", socialPct: "社会保险", housingPct: "住房公积金" },
         totalExceeded: "合计超过 100%，请调低其中一项。",
