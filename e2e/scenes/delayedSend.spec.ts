@@ -25,9 +25,11 @@ defineScenes("delayed send queue", async (app, captureScene) => {
     await captureScene("delayed-send-extend-limit");
 
     await app.openRoute("/delayed-send/sample-ready");
+    await app.getControl("button", t("delayedSend.detail.share")).waitFor();
     await captureScene("delayed-send-ready");
 
     await app.openRoute("/delayed-send/sample-sent");
+    await app.getControl("button", t("delayedSend.detail.reuse")).waitFor();
     await captureScene("delayed-send-sent");
 });
 
