@@ -58,10 +58,10 @@ export function useSetBreaksPaused(): Write<boolean> {
     return useWrite(setBreaksPaused, ["breakSettings"]);
 }
 
-export function useSnoozeBreak(): Write<Exercise> {
+export function useSnoozeBreak(): Write<Exercise, boolean> {
     const { t } = useTranslation();
-    return useWrite(snoozeBreak, ["breakSettings"], () =>
-        showToast(t("microBreak.snoozed", { count: BREAK_SNOOZE_MIN })),
+    return useWrite(snoozeBreak, ["breakSettings"], (isSnoozed) =>
+        showToast(isSnoozed ? t("microBreak.snoozed", { count: BREAK_SNOOZE_MIN }) : t("microBreak.notSnoozed")),
     );
 }
 

@@ -27,6 +27,14 @@ function getActiveWindow({ fromTime, toTime, weekdays, pausedUntil }: BreakSched
     return { start, end: setMinuteOfDay(endDay, parseMinuteOfDay(toTime)) };
 }
 
+export function isInActiveWindow(schedule: BreakSchedule, time: Date): boolean {
+    // The previous day's window can reach past midnight.
+    return [shiftPeriod("day", time, -1), time].some((day) => {
+        const activeWindow = getActiveWindow(schedule, day);
+        return activeWindow !== null && activeWindow.start <= time && time < activeWindow.end;
+    });
+}
+
 interface BreakTimeQuery {
     /** Exclusive. */
     after: Date;

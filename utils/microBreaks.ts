@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { getWindowMin, listBreakTimes } from "./breakSchedule";
+import { getWindowMin, isInActiveWindow, listBreakTimes } from "./breakSchedule";
 import { idSchema, instantSchema, reportIssue } from "./fieldSchemas";
 import type { DateRange } from "./periods";
 
@@ -96,6 +96,7 @@ export function planBreaks(settings: BreakSettings, now: Date, count: number, bu
 
     const snoozeTime = new Date(snooze.at);
     const isBusy = busyRanges.some(({ start, end }) => start <= snoozeTime && snoozeTime < end);
-    if (snoozeTime <= now || isBusy || breaks.some(({ at }) => at === snooze.at)) return breaks;
+    const isAvailable = snoozeTime > now && !isBusy && isInActiveWindow(settings, snoozeTime);
+    if (!isAvailable || breaks.some(({ at }) => at === snooze.at)) return breaks;
     return [...breaks, snooze].sort((first, second) => (first.at < second.at ? -1 : 1)).slice(0, count);
 }

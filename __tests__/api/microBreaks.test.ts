@@ -206,6 +206,15 @@ describe("Done and Snooze", () => {
         ]);
     });
 
+    test("a snoozed break does not fire after the window has closed", async () => {
+        const services = await enableBreaks();
+        await services.clock.setTime("2027-03-12T11:50");
+
+        await snoozeBreak(services, "waistTwist");
+
+        expect(listFridayTimes(services)).toEqual([]);
+    });
+
     test("a snoozed break does not interrupt a focus session", async () => {
         const services = await enableBreaks();
         await snoozeBreak(services, "waistTwist");

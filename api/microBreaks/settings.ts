@@ -4,6 +4,7 @@ import { SINGLETON_ID } from "@/api/database/queries";
 import { breakSettings } from "@/api/database/schema/breakSettings";
 import { writeAndReconcile } from "@/api/notifications/reconcile";
 import type { Services } from "@/api/services";
+import { isInActiveWindow } from "@/utils/breakSchedule";
 import { BREAK_SNOOZE_MIN, type BreakSettings, breakSettingsSchema, type Exercise } from "@/utils/microBreaks";
 import { getPeriodRange } from "@/utils/periods";
 
@@ -33,7 +34,9 @@ export function setBreaksPaused(services: Services, isPaused: boolean): Promise<
     return updateBreakSettings(services, { pausedUntil: isPaused ? tomorrow.toISOString() : null, snooze: null });
 }
 
-export function snoozeBreak(services: Services, exercise: Exercise): Promise<void> {
-    const at = addMinutes(services.clock.getCurrentTime(), BREAK_SNOOZE_MIN).toISOString();
-    return updateBreakSettings(services, { snooze: { exercise, at } });
+/** Resolves to false if the snoozed break falls outside the active window, where it does not fire. */
+export async function snoozeBreak(services: Services, exercise: Exercise): Promise<boolean> {
+    const snoozeTime = addMinutes(services.clock.getCurrentTime(), BREAK_SNOOZE_MIN);
+    await updateBreakSettings(services, { snooze: { exercise, at: snoozeTime.toISOString() } });
+    return isInActiveWindow(await getBreakSettings(services), snoozeTime);
 }

@@ -34,6 +34,7 @@ export const microBreak = defineMessages({
         skip: "Skip",
         logged: "Break logged",
         snoozed: "Snoozed for {{count}} min",
+        notSnoozed: "Skipped: no reminders outside your active hours",
         notificationTitle: "Time for a micro break",
         exercises: {
             neckRotation: {
@@ -107,6 +108,7 @@ export const microBreak = defineMessages({
         skip: "跳过",
         logged: "已记录这次休息",
         snoozed: "已推迟 {{count}} 分钟",
+        notSnoozed: "已跳过：提醒时段之外不再提醒",
         notificationTitle: "该休息一下了",
         exercises: {
             neckRotation: {
