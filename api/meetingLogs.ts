@@ -43,25 +43,28 @@ export function listMeetingTotals({ database }: Services): Promise<MeetingTotal[
     return database.read((db) => selectMeetingTotals(db));
 }
 
-/** Logs the meeting at the current time, in the default currency. */
 export async function insertMeetingLog(
     db: Executor,
-    { clock, device }: Services,
     input: MeetingInput,
+    currency: string,
+    now: Date,
 ): Promise<MeetingLog> {
     const meeting = meetingInputSchema.parse(input);
-    const { currency } = await selectSettings(db, device);
     const cost = roundToMinorUnit(
         calculateMeetingCost(meeting.attendees, meeting.hourlyRate, meeting.minutes),
         currency,
     );
-    const entry = { ...meeting, id: createId(), currency, cost, date: clock.getCurrentTime().toISOString() };
+    const entry = { ...meeting, id: createId(), currency, cost, date: now.toISOString() };
     await db.insert(meetingLogs).values(entry);
     return entry;
 }
 
-export function logMeeting(services: Services, input: MeetingInput): Promise<MeetingLog> {
-    return services.database.write((db) => insertMeetingLog(db, services, input));
+/** Logs the meeting at the current time, in the default currency. */
+export function logMeeting({ database, clock, device }: Services, input: MeetingInput): Promise<MeetingLog> {
+    return database.write(async (db) => {
+        const { currency } = await selectSettings(db, device);
+        return insertMeetingLog(db, input, currency, clock.getCurrentTime());
+    });
 }
 
 /** Returns the deleted entry, which `restoreMeetingLog` restores. */

@@ -11,6 +11,7 @@ import { SINGLETON_ID } from "./database/queries";
 import { meetingTimer } from "./database/schema/meetings";
 import { insertMeetingLog } from "./meetingLogs";
 import type { Services } from "./services";
+import { selectSettings } from "./settings";
 
 function selectMeetingTimer(db: Executor): Promise<MeetingTimer | undefined> {
     return db.select().from(meetingTimer).get();
@@ -28,13 +29,15 @@ export async function getMeetingTimer({ database }: Services): Promise<MeetingTi
 }
 
 /** Starts a new timer, or resumes the existing one. */
-export function startMeetingTimer({ database, clock }: Services, setup: MeetingSetup): Promise<void> {
+export function startMeetingTimer({ database, clock, device }: Services, setup: MeetingSetup): Promise<void> {
     return database.write(async (db) => {
         const now = clock.getCurrentTime();
         const timer = await selectMeetingTimer(db);
         const elapsedMs = timer ? getElapsedMs(timer, now) : 0;
+        const { currency } = timer ?? (await selectSettings(db, device));
         await upsertMeetingTimer(db, {
             ...meetingSetupSchema.parse(setup),
+            currency,
             elapsedMs,
             runningSince: now.toISOString(),
         });
@@ -61,8 +64,9 @@ export function finishMeetingTimer(services: Services): Promise<void> {
     return services.database.write(async (db) => {
         const timer = await db.delete(meetingTimer).returning().get();
         if (!timer) return;
-        const elapsedSeconds = Math.max(1, getElapsedSeconds(timer, services.clock.getCurrentTime()));
-        await insertMeetingLog(db, services, { ...timer, minutes: elapsedSeconds / 60 });
+        const now = services.clock.getCurrentTime();
+        const elapsedSeconds = Math.max(1, getElapsedSeconds(timer, now));
+        await insertMeetingLog(db, { ...timer, minutes: elapsedSeconds / 60 }, timer.currency, now);
     });
 }
 

@@ -23,6 +23,8 @@ export const meetingLogSchema = meetingInputSchema.extend({
     date: instantSchema,
 });
 export const meetingTimerSchema = meetingSetupSchema.extend({
+    /** The default currency when the timer started. */
+    currency: currencySchema,
     /** The time counted before `runningSince`. */
     elapsedMs: z.number().min(0).int(),
     /** Null while the timer is paused. */

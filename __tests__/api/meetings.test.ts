@@ -42,6 +42,14 @@ describe("a timer started at 09:00", () => {
         expect(await listMeetingTotals(services)).toMatchObject([{ minutes: 30, cost: 150 }]);
     });
 
+    test("keeps its currency when the default changes", async () => {
+        await updateSettings(services, { currency: "JPY" });
+
+        await finishMeetingTimer(services);
+
+        expect(await listMeetingTotals(services)).toMatchObject([{ currency: "USD" }]);
+    });
+
     test("is logged once when it is finished twice", async () => {
         await Promise.all([finishMeetingTimer(services), finishMeetingTimer(services)]);
 

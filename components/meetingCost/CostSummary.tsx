@@ -7,7 +7,6 @@ import { Column } from "@/components/ui/Flex";
 import { HeroFigure } from "@/components/ui/HeroFigure";
 import { useClockValue } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
-import { useSettings } from "@/hooks/useSettings";
 import { formatTimer, MISSING_VALUE } from "@/utils/formatter";
 import {
     calculateCostBreakdown,
@@ -21,14 +20,14 @@ import { getMinorUnitDigits } from "@/utils/money";
 
 interface CostSummaryProps {
     control: Control<MeetingInput>;
+    currency: string;
     usesTimer: boolean;
     timer: MeetingTimer | null;
 }
 
-export function CostSummary({ control, usesTimer, timer }: CostSummaryProps): ReactElement {
+export function CostSummary({ control, currency, usesTimer, timer }: CostSummaryProps): ReactElement {
     const { t } = useTranslation();
     const { formatMoney, formatDuration } = useFormatter();
-    const { currency } = useSettings();
     const values = useWatch({ control });
     const elapsedSeconds = useClockValue((now) => (usesTimer && timer ? getElapsedSeconds(timer, now) : 0));
     const setup = meetingSetupSchema.safeParse(values).data;

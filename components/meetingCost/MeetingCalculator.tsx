@@ -32,12 +32,13 @@ interface MeetingCalculatorProps {
 
 export function MeetingCalculator({ initialValues, initialMode, timer }: MeetingCalculatorProps): ReactElement {
     const { t } = useTranslation();
-    const { currency } = useSettings();
+    const settings = useSettings();
     const form = useSchemaForm(meetingInputSchema, initialValues);
     const discardTimer = useDiscardMeetingTimer();
     const [mode, setMode] = useState(initialMode);
     const { control } = form;
     const usesTimer = mode === "timer";
+    const { currency } = usesTimer && timer ? timer : settings;
 
     function selectMode(selectedMode: Mode): void {
         if (selectedMode === "timer" && timer) form.reset({ ...form.getValues(), ...timer });
@@ -64,7 +65,7 @@ export function MeetingCalculator({ initialValues, initialMode, timer }: Meeting
                 getLabel={(value) => t(`meetingCost.modes.${value}`)}
                 onChange={selectMode}
             />
-            <CostSummary control={control} usesTimer={usesTimer} timer={timer} />
+            <CostSummary control={control} currency={currency} usesTimer={usesTimer} timer={timer} />
             <Column gap="lg">
                 <FieldRow>
                     <NumberField

@@ -47,8 +47,9 @@ export function TimerButtons({ form: { subscribe, trigger, getValues }, timer }:
     }
 
     async function handleFinish(): Promise<void> {
-        if (await validateSetup())
+        if (await validateSetup()) {
             finishTimer.mutate(undefined, { onSuccess: () => showToast(t("meetingCost.log.saved")) });
+        }
     }
 
     if (!timer) return <Button icon={PlayIcon} label={t("meetingCost.timer.start")} onPress={handleStart} />;

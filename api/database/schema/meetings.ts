@@ -27,6 +27,7 @@ export const meetingLogs = sqliteTable(
 export const meetingTimer = sqliteTable("meeting_timer", {
     id: integer().primaryKey(),
     ...setupColumns,
+    currency: text().notNull(),
     elapsedMs: integer().notNull(),
     runningSince: text(),
 });
