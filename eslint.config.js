@@ -46,6 +46,7 @@ module.exports = defineConfig([
     {
         rules: {
             ...restrictImports([]),
+            curly: ["error", "multi-line"],
             eqeqeq: "error",
             "no-nested-ternary": "error",
             "import/order": [

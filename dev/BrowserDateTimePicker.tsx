@@ -20,8 +20,9 @@ export function BrowserDateTimePicker({
 
     function handleChange(text: string): void {
         const date = new Date(mode === "date" ? `${text}T${timeText}` : `${dateText}T${text}`);
-        if (isValid(date))
+        if (isValid(date)) {
             onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: -date.getTimezoneOffset() } }, date);
+        }
     }
 
     return (

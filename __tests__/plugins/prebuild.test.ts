@@ -14,8 +14,9 @@ function readOutput(relativePath) {
 // Prebuild runs on a copy, so that it cannot replace a developer's own ios/ and android/ directories.
 beforeAll(() => {
     projectDirectory = mkdtempSync(join(tmpdir(), "worthwhile-prebuild-"));
-    for (const path of ["app.json", "package.json", "plugins", "assets/images"])
+    for (const path of ["app.json", "package.json", "plugins", "assets/images"]) {
         cpSync(path, join(projectDirectory, path), { recursive: true });
+    }
     symlinkSync(resolve("node_modules"), join(projectDirectory, "node_modules"), "junction");
     execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), "prebuild", "--no-install"], {
         cwd: projectDirectory,

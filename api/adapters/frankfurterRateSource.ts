@@ -16,8 +16,9 @@ export function createFrankfurterRateSource(clock: Clock, baseUrl = FRANKFURTER_
             try {
                 const url = `${baseUrl}/v2/rate/${base}/${quote}`;
                 const response = await fetch(url, { signal: controller.signal, credentials: "omit" });
-                if (UNSUPPORTED_PAIR_STATUSES.includes(response.status))
+                if (UNSUPPORTED_PAIR_STATUSES.includes(response.status)) {
                     throw new UnsupportedCurrencyError(base, quote);
+                }
                 if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
 
                 const bodySchema = z.object({

@@ -102,8 +102,9 @@ export function CompactContent({ occurrence, height }: BlockContentProps): React
 
 /** A lane that is narrower than a word runs the title downward. Chinese can wrap after any character instead. */
 export function NarrowContent({ occurrence, height }: BlockContentProps): ReactElement {
-    if (height < TWO_LINE_HEIGHT || containsChinese(occurrence.title))
+    if (height < TWO_LINE_HEIGHT || containsChinese(occurrence.title)) {
         return <CompactContent occurrence={occurrence} height={height} />;
+    }
     return (
         <>
             <CategoryEdge occurrence={occurrence} />

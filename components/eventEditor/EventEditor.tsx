@@ -55,8 +55,9 @@ export function EventEditor({ target, onSaved, onDuplicate, onClose }: EventEdit
     async function submitEvent(event: CalendarEvent): Promise<void> {
         if (reference === null) await saveEvent.mutateAsync(event);
         else if (isDirty) await saveChanges(event, reference);
-        else if (event.completed !== loaded.completed)
+        else if (event.completed !== loaded.completed) {
             await setCompleted.mutateAsync({ ...reference, completed: event.completed });
+        }
         onSaved(event);
     }
 

@@ -49,11 +49,12 @@ export function EventMenu({ form, target, reference, onDuplicate }: EventMenuPro
         },
         { icon: TimerIcon, label: t("eventEditor.startFocus"), onPress: () => openPomodoro(reference) },
     ];
-    if (category === "meeting")
+    if (category === "meeting") {
         items.push({
             icon: CoinsIcon,
             label: t("eventEditor.meetingCost"),
             onPress: () => openMeetingCost(getEditedEvent()),
         });
+    }
     return <MenuButton title={target.event.title} items={items} />;
 }

@@ -41,10 +41,11 @@ export function useMeetingCostCaption(): string | undefined {
     const [total] = totals;
     if (timer?.runningSince) return t("home.captions.meetingTimer");
     // Amounts in different currencies cannot be added.
-    if (totals.length > 1)
+    if (totals.length > 1) {
         return t("home.captions.meetingCount", {
             count: totals.reduce((sum, { meetingCount }) => sum + meetingCount, 0),
         });
+    }
     return total && t("home.captions.meetingCost", { amount: formatMoney(total.cost, total.currency, 0) });
 }
 

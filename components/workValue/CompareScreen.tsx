@@ -20,8 +20,9 @@ function RateGate({ first, second }: { first: JobEvaluation; second: JobEvaluati
     const { t } = useTranslation();
     const pair = getRequiredPair(first, second, useSettings().currency);
     const { status, cachedRate } = useRate(pair);
-    if (status === "ready" && isScored(first) && isScored(second))
+    if (status === "ready" && isScored(first) && isScored(second)) {
         return <ComparisonResult jobs={[first, second]} cachedRate={cachedRate} />;
+    }
     return (
         <Screen title={t("workValue.compare.title")}>
             <RateNotice pair={pair} />

@@ -53,8 +53,9 @@ const SAMPLES: Sample[] = [
 function buildSampleEvent(sample: Sample, now: Date, timeZone: string): CalendarEvent {
     const getDay = (dayIndex: number): string => getDayKey(shiftPeriod("day", now, sample.dayOffset + dayIndex));
     const fields = { ...EVENT_DEFAULTS, ...sample, id: `sample-${sample.id}`, timeZone };
-    if ("dayCount" in sample)
+    if ("dayCount" in sample) {
         return eventSchema.parse({ ...fields, allDay: true, start: getDay(0), end: getDay(sample.dayCount - 1) });
+    }
 
     const start = new Date(`${getDay(0)}T${sample.time}`);
     const end = new Date(start.getTime() + sample.durationMin * MINUTE_MS);

@@ -32,12 +32,12 @@ export function defineScenes(
             for (const colorScheme of ["dark", "light"] as const) {
                 await page.emulateMedia({ colorScheme });
                 await page.waitForTimeout(RENDER_DELAY_MS);
-                if (variant)
+                if (variant) {
                     await page.screenshot({
                         path: `screenshots/${name}.${variant}.${colorScheme}.png`,
                         style: "[data-testid^=dev-] { display: none }",
                     });
-                else await assertNoSeriousViolations(page, `${name} (${colorScheme})`);
+                } else await assertNoSeriousViolations(page, `${name} (${colorScheme})`);
             }
         });
     });
