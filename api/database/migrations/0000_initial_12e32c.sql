@@ -183,6 +183,7 @@ CREATE TABLE `meeting_timer` (
 	`attendees` integer NOT NULL,
 	`hourlyRate` real NOT NULL,
 	`timesPerYear` real NOT NULL,
+	`currency` text NOT NULL,
 	`elapsedMs` integer NOT NULL,
 	`runningSince` text
 );
