@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
@@ -42,7 +42,9 @@ export function ColumnChart<Bar extends { value: number; axisLabel: string | und
     describeBar,
 }: ColumnChartProps<Bar>): ReactElement | null {
     const { formatNumber } = useFormatter();
-    const columnWidth = (useSafeAreaFrame().width - 2 * GUTTER) / bars.length;
+    // The first render assumes the width between the gutters, which avoids a second one on a phone.
+    const [chartWidth, setChartWidth] = useState(useSafeAreaFrame().width - 2 * GUTTER);
+    const columnWidth = chartWidth / bars.length;
     const selectedBar = bars[selectedIndex];
     if (!selectedBar) return null;
 
@@ -72,6 +74,7 @@ export function ColumnChart<Bar extends { value: number; axisLabel: string | und
             onAccessibilityAction={({ nativeEvent }) =>
                 selectIndex(selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
             }
+            onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
             onStartShouldSetResponder={() => true}
             onResponderRelease={({ nativeEvent }) => selectIndex(Math.floor(nativeEvent.locationX / columnWidth))}>
             <View aria-hidden style={styles.content}>

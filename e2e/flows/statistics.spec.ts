@@ -15,3 +15,12 @@ test("the last of 31 bars can be tapped on a narrow phone", async ({ app }) => {
 
     await expect(chart).toContainText(/31 Mar · 0 min/);
 });
+
+test("a chart fits its screen in a window that is wider than the app", async ({ app, page }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await app.openRoute("/statistics");
+
+    await app.loadSampleData();
+
+    await expect(app.getControl("slider", /^Focus/).getByText("Sun")).toBeInViewport();
+});
