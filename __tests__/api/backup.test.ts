@@ -229,7 +229,7 @@ describe("erasing all data", () => {
     });
 
     test("leaves no text in the database file", () => {
-        expect(Buffer.from(services.connection.sqlite.export()).includes("Berlin")).toBe(false);
+        expect(Buffer.from(services.connection.exportFile()).includes("Berlin")).toBe(false);
     });
 });
 

@@ -46,11 +46,11 @@ test("the next operation retries a failed migration", async () => {
 });
 
 test("a database from a newer version is refused and keeps every byte", async () => {
-    const originalBytes = connection.sqlite.export();
+    const originalBytes = connection.exportFile();
 
     await expect(readNotes(openDatabase([]))).rejects.toThrow(NewerDatabaseError);
 
-    expect(connection.sqlite.export()).toEqual(originalBytes);
+    expect(connection.exportFile()).toEqual(originalBytes);
 });
 
 test.each([/INSERT/, /COMMIT/])("a write that fails at %s is rolled back", async (failingStatements) => {

@@ -59,7 +59,7 @@ let initialDump;
 beforeAll(async () => {
     const services = await createFilledServices();
     initialDump = await dumpDatabase(services);
-    databaseBytes = services.connection.sqlite.export();
+    databaseBytes = services.connection.exportFile();
 });
 
 function copyFilledServices() {
