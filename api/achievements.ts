@@ -1,9 +1,10 @@
-import { and, desc, eq, gte, lt, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, lt, sql, type SQL } from "drizzle-orm";
 
 import {
     type Achievement,
     achievementSchema,
     type AchievementTag,
+    type Milestone,
     MILESTONES,
     type ReachedMilestone,
     type TimelineEntry,
@@ -11,7 +12,7 @@ import {
 import { type DateRange, getDayKey } from "@/utils/periods";
 
 import type { Executor } from "./database/database";
-import type { Page } from "./database/queries";
+import { prepareQuery, type Page } from "./database/queries";
 import { achievements } from "./database/schema/achievements";
 import type { Services } from "./services";
 
@@ -28,16 +29,24 @@ export function isAchievedInRange(range: DateRange): SQL | undefined {
 }
 
 /** Achievements with the same date count in creation order. */
-export async function selectReachedMilestones(db: Executor): Promise<ReachedMilestone[]> {
-    const earliestAchievements = await db
-        .select({ id: achievements.id, title: achievements.title, date: achievements.date })
+const getMilestonesQuery = prepareQuery((db) => {
+    const { id, title, date } = achievements;
+    const position = sql<Milestone>`row_number() over (order by ${date}, rowid)`.as("milestone");
+    const earliestAchievements = db
+        .select({ id, title, date, milestone: position })
         .from(achievements)
-        .orderBy(achievements.date, sql`rowid`)
-        .limit(Math.max(...MILESTONES));
-    return MILESTONES.flatMap((milestone) => {
-        const achievement = earliestAchievements[milestone - 1];
-        return achievement ? [{ ...achievement, milestone }] : [];
-    });
+        .orderBy(date, sql`rowid`)
+        .limit(Math.max(...MILESTONES))
+        .as("earliest");
+    return db
+        .select()
+        .from(earliestAchievements)
+        .where(inArray(earliestAchievements.milestone, [...MILESTONES]))
+        .orderBy(sql`milestone`);
+});
+
+export function selectReachedMilestones(db: Executor): Promise<ReachedMilestone[]> {
+    return getMilestonesQuery(db).all();
 }
 
 /** Returns one page of the achievements that have `tag`, or of all if it is null, newest first. */

@@ -1,4 +1,4 @@
-import { count, desc, eq, sum } from "drizzle-orm";
+import { count, desc, eq, type SQL, sum } from "drizzle-orm";
 
 import { createId } from "@/utils/ids";
 import {
@@ -12,7 +12,7 @@ import { roundToMinorUnit } from "@/utils/money";
 import type { DateRange } from "@/utils/periods";
 
 import type { Executor } from "./database/database";
-import { isInRange, type Page } from "./database/queries";
+import { isInBoundRange, type Page, prepareQuery, type RangeValues, toRangeValues } from "./database/queries";
 import { meetingLogs } from "./database/schema/meetings";
 import type { Services } from "./services";
 import { selectSettings } from "./settings";
@@ -24,23 +24,32 @@ export function listMeetingLogs({ database }: Services, { offset, limit }: Page)
     );
 }
 
-/** Returns one total for each currency, the most used currency first. Without `range` it covers the whole log. */
-export function selectMeetingTotals(db: Executor, range?: DateRange): Promise<MeetingTotal[]> {
-    return db
-        .select({
-            currency: meetingLogs.currency,
-            cost: sum(meetingLogs.cost).mapWith(Number),
-            minutes: sum(meetingLogs.minutes).mapWith(Number),
-            meetingCount: count(),
-        })
-        .from(meetingLogs)
-        .where(range && isInRange(meetingLogs.date, range))
-        .groupBy(meetingLogs.currency)
-        .orderBy(desc(count()), meetingLogs.currency);
+/** Selects one total for each currency, the most used currency first. */
+function prepareTotalsQuery(condition?: SQL): (db: Executor) => { all(values?: RangeValues): Promise<MeetingTotal[]> } {
+    return prepareQuery((db) =>
+        db
+            .select({
+                currency: meetingLogs.currency,
+                cost: sum(meetingLogs.cost).mapWith(Number),
+                minutes: sum(meetingLogs.minutes).mapWith(Number),
+                meetingCount: count(),
+            })
+            .from(meetingLogs)
+            .where(condition)
+            .groupBy(meetingLogs.currency)
+            .orderBy(desc(count()), meetingLogs.currency),
+    );
+}
+
+const getAllTotalsQuery = prepareTotalsQuery();
+const getRangeTotalsQuery = prepareTotalsQuery(isInBoundRange(meetingLogs.date));
+
+export function selectMeetingTotals(db: Executor, range: DateRange): Promise<MeetingTotal[]> {
+    return getRangeTotalsQuery(db).all(toRangeValues(range));
 }
 
 export function listMeetingTotals({ database }: Services): Promise<MeetingTotal[]> {
-    return database.read((db) => selectMeetingTotals(db));
+    return database.read((db) => getAllTotalsQuery(db).all());
 }
 
 export async function insertMeetingLog(

@@ -7,6 +7,7 @@ import { resolveLanguage } from "@/utils/locale";
 import { createDefaultSettings, type Settings } from "@/utils/settings";
 
 import type { Executor } from "./database/database";
+import { prepareQuery } from "./database/queries";
 import { settings } from "./database/schema/settings";
 import type { Device, Services } from "./services";
 
@@ -16,8 +17,10 @@ export interface Localization {
     formatter: Formatter;
 }
 
+const getSettingsQuery = prepareQuery((db) => db.select().from(settings));
+
 export async function selectSettings(db: Executor, device: Device): Promise<Settings> {
-    return (await db.select().from(settings).get()) ?? createDefaultSettings(device.getLocale().regionCode);
+    return (await getSettingsQuery(db).get()) ?? createDefaultSettings(device.getLocale().regionCode);
 }
 
 export function getSettings({ database, device }: Services): Promise<Settings> {

@@ -1,19 +1,11 @@
 import { DAY_MS } from "@/constants/time";
 
 import { EVENT_CATEGORIES, type EventCategory } from "./events";
+import type { OccurrenceSpan } from "./occurrenceSpans";
 import { type DateRange, getDayKey, listDays } from "./periods";
 
 /** Has no entry for a day without occurrences. */
 export type CategoriesByDay = Record<string, EventCategory[]>;
-
-/** The occurrences of one event, reduced to what decides their days. */
-export interface CategorySpans {
-    category: EventCategory;
-    allDay: boolean;
-    /** Event times. */
-    starts: number[];
-    endOffset: number;
-}
 
 /** Returns the index of the day that contains `time`, which is outside `dayStarts` if `time` is outside their days. */
 function findDayIndex(dayStarts: number[], time: number): number {
@@ -24,7 +16,7 @@ function findDayIndex(dayStarts: number[], time: number): number {
 }
 
 /** Returns the categories on each local day of `range` by day key, in the order of EVENT_CATEGORIES. */
-export function groupCategoriesByDay(spanLists: CategorySpans[], range: DateRange): CategoriesByDay {
+export function groupCategoriesByDay(spans: OccurrenceSpan[], range: DateRange): CategoriesByDay {
     const days = listDays(range).map((start) => ({
         start,
         key: getDayKey(start),
@@ -33,15 +25,13 @@ export function groupCategoriesByDay(spanLists: CategorySpans[], range: DateRang
     const localStarts = [...days.map(({ start }) => start.getTime()), range.end.getTime()];
     const allDayStarts = days.map(({ key }) => Date.parse(key));
 
-    for (const { category, allDay, starts, endOffset } of spanLists) {
+    for (const { category, allDay, start, end } of spans) {
         const dayStarts = allDay ? allDayStarts : localStarts;
         // A timed end is exclusive: an event that ends at midnight is not on the next day.
-        const lastOffset = allDay ? endOffset : Math.max(0, endOffset - 1);
-        for (const start of starts) {
-            const firstIndex = Math.max(0, findDayIndex(dayStarts, start));
-            const lastIndex = Math.min(days.length - 1, findDayIndex(dayStarts, start + lastOffset));
-            for (let index = firstIndex; index <= lastIndex; index++) days[index]?.categories.add(category);
-        }
+        const lastTime = allDay ? end : Math.max(start, end - 1);
+        const firstIndex = Math.max(0, findDayIndex(dayStarts, start));
+        const lastIndex = Math.min(days.length - 1, findDayIndex(dayStarts, lastTime));
+        for (let index = firstIndex; index <= lastIndex; index++) days[index]?.categories.add(category);
     }
     return Object.fromEntries(
         days

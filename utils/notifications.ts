@@ -39,12 +39,17 @@ function compareByFireTime(first: PlannedNotification, second: PlannedNotificati
     return first.fireAt + first.id < second.fireAt + second.id ? -1 : 1;
 }
 
-/** Micro-breaks get their reserved slots and any that the other kinds leave unused. */
+/** Micro-breaks get their reserved slots and any that `otherCount` notifications of the other kinds leave unused. */
+export function countMicroBreakSlots(slotCount: number, otherCount: number): number {
+    return Math.max(0, Math.min(slotCount, RESERVED_MICRO_BREAK_COUNT), slotCount - otherCount);
+}
+
 function fillSlots(sortedCandidates: PlannedNotification[], slotCount: number): PlannedNotification[] {
-    const microBreaks = sortedCandidates.filter(({ target }) => target.kind === "microBreak");
-    const otherSlotCount = Math.max(0, slotCount - Math.min(microBreaks.length, RESERVED_MICRO_BREAK_COUNT));
-    const others = sortedCandidates.filter(({ target }) => target.kind !== "microBreak").slice(0, otherSlotCount);
-    return [...others, ...microBreaks.slice(0, slotCount - others.length)];
+    const others = sortedCandidates.filter(({ target }) => target.kind !== "microBreak");
+    const microBreaks = sortedCandidates
+        .filter(({ target }) => target.kind === "microBreak")
+        .slice(0, countMicroBreakSlots(slotCount, others.length));
+    return [...others.slice(0, slotCount - microBreaks.length), ...microBreaks];
 }
 
 /**

@@ -7,7 +7,7 @@ import { calculateTaskCompletion, calculateWorkLifeBalance } from "@/utils/event
 const getHour = (hourOffset: number) => new Date(Date.parse("2027-03-12T00:00Z") + hourOffset * HOUR_MS);
 const getDayRange = (dayOffset: number) => ({ start: getHour(24 * dayOffset), end: getHour(24 * (dayOffset + 1)) });
 
-/** Whole-hour occurrences from the day before to the day after 2027-03-12, sorted by start. */
+/** Whole-hour occurrences from the day before to the day after 2027-03-12. */
 const occurrencesArbitrary = fc
     .array(
         fc.record({
@@ -17,19 +17,17 @@ const occurrencesArbitrary = fc
         }),
     )
     .map((items) =>
-        items
-            .sort((first, second) => first.startHour - second.startHour)
-            .map(({ startHour, hourCount, category }) => ({
-                category,
-                allDay: false,
-                completed: false,
-                start: getHour(startHour).toISOString(),
-                end: getHour(startHour + hourCount).toISOString(),
-            })),
+        items.map(({ startHour, hourCount, category }) => ({
+            category,
+            allDay: false,
+            completed: false,
+            start: getHour(startHour).getTime(),
+            end: getHour(startHour + hourCount).getTime(),
+        })),
     );
 
 test("work time equals the hours of the day that a meeting or project covers", () => {
-    const hours = Array.from({ length: 24 }, (_, index) => getHour(index).toISOString());
+    const hours = Array.from({ length: 24 }, (_, index) => getHour(index).getTime());
     fc.assert(
         fc.property(occurrencesArbitrary, (occurrences) => {
             const work = occurrences.filter(({ category }) => category === "meeting" || category === "project");

@@ -11,14 +11,38 @@ const MAX_PARAMETERS_PER_INSERT = 2000;
 /** The primary key of a table that has at most one row. */
 export const SINGLETON_ID = 1;
 
+export type RangeValues = Record<"rangeStart" | "rangeEnd", string>;
+
 export interface Page {
     offset: number;
     limit: number;
 }
 
+/**
+ * Returns a function that builds a query on its first call and then reuses it. Drizzle takes longer to build a query
+ * than SQLite takes to run it, so the large queries of Home, the calendar, statistics and reconciliation are prepared.
+ */
+export function prepareQuery<Query>(buildQuery: (db: Executor) => { prepare(): Query }): (db: Executor) => Query {
+    const queries = new WeakMap<Executor, Query>();
+    return (db) => {
+        const query = queries.get(db) ?? buildQuery(db).prepare();
+        queries.set(db, query);
+        return query;
+    };
+}
+
 /** Matches rows whose ISO instant `column` is in the half-open `range`. */
 export function isInRange(column: SQLiteColumn, range: DateRange): SQL {
     return sql`(${gte(column, range.start.toISOString())} and ${lt(column, range.end.toISOString())})`;
+}
+
+/** `isInRange` for a prepared query, which is run with the result of `toRangeValues`. */
+export function isInBoundRange(column: SQLiteColumn): SQL {
+    return sql`(${gte(column, sql.placeholder("rangeStart"))} and ${lt(column, sql.placeholder("rangeEnd"))})`;
+}
+
+export function toRangeValues({ start, end }: DateRange): RangeValues {
+    return { rangeStart: start.toISOString(), rangeEnd: end.toISOString() };
 }
 
 /** Inserts any number of rows in batches. */

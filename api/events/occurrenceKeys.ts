@@ -5,7 +5,8 @@ import { events } from "@/api/database/schema/events";
 import { listSearchRanges } from "@/utils/eventTimes";
 import { toSeriesOccurrences } from "@/utils/recurrence";
 
-import { selectSeriesExpansions, type SeriesSummary } from "./summaries";
+import { selectSeriesExpansions } from "./expansions";
+import { type SeriesSummary } from "./summaries";
 
 /** Returns the earliest `limit` keys among the occurrences of `series` that have not been deleted. */
 export async function selectFirstOccurrenceKeys(db: Executor, series: SeriesSummary, limit: number): Promise<string[]> {

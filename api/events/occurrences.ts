@@ -1,5 +1,3 @@
-import { and } from "drizzle-orm";
-
 import type { Executor } from "@/api/database/database";
 import { occurrenceStatuses } from "@/api/database/schema/events";
 import type { Services } from "@/api/services";
@@ -21,9 +19,12 @@ import {
     toSeriesOccurrences,
 } from "@/utils/recurrence";
 
-import { matchFilter, matchSeries, matchSingleEvents, matchUnfinishedSeries } from "./rangeConditions";
+import { selectSeriesExpansions } from "./expansions";
+import { IS_SINGLE_EVENT_NEAR_RANGE, toConditionValues } from "./rangeConditions";
 import { matchOverride, matchStatus, selectEvent, selectEvents } from "./rows";
-import { selectEventSummaries, selectSeriesExpansions, selectSeriesSummaries, type SeriesSummary } from "./summaries";
+import { createSummarySelector, selectSeriesSummaries, selectUnfinishedSeries, type SeriesSummary } from "./summaries";
+
+const selectSingleEventsNearRange = createSummarySelector(IS_SINGLE_EVENT_NEAR_RANGE);
 
 async function selectWithSeries(
     db: Executor,
@@ -31,7 +32,7 @@ async function selectWithSeries(
     range: DateRange,
     filter: OccurrenceFilter = {},
 ): Promise<Occurrence[]> {
-    const singleEvents = await selectEventSummaries(db, and(matchSingleEvents(range), matchFilter(filter)));
+    const singleEvents = await selectSingleEventsNearRange(db, toConditionValues(range, filter));
     const singleOccurrences = singleEvents.filter(createOverlapTest(range)).map(toOccurrence);
     const expansions = await selectSeriesExpansions(db, seriesList, (series) => getStartRange(series, range));
     return sortOccurrences(singleOccurrences.concat(expansions.flatMap(toSeriesOccurrences)));
@@ -43,7 +44,7 @@ export async function selectOccurrences(
     range: DateRange,
     filter: OccurrenceFilter = {},
 ): Promise<Occurrence[]> {
-    const seriesList = await selectSeriesSummaries(db, and(matchSeries(range), matchFilter(filter)));
+    const seriesList = await selectSeriesSummaries(db, range, filter);
     return selectWithSeries(db, seriesList, range, filter);
 }
 
@@ -75,7 +76,7 @@ export async function selectOccurrence(db: Executor, reference: OccurrenceRefere
 
 /** Returns the first open occurrence that starts at or after `now`. */
 async function selectNextOccurrence(db: Executor, now: Date): Promise<Occurrence | null> {
-    const seriesList = await selectSeriesSummaries(db, matchUnfinishedSeries(now));
+    const seriesList = await selectUnfinishedSeries(db, now);
     for (const { start, end } of listSearchRanges(now.getTime())) {
         const occurrences = await selectWithSeries(db, seriesList, { start: new Date(start), end: new Date(end) });
         const next = occurrences.find(

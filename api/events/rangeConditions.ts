@@ -1,50 +1,55 @@
-import { and, inArray, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
-import { events } from "@/api/database/schema/events";
+import { toRangeValues } from "@/api/database/queries";
 import { DAY_MS } from "@/constants/time";
 import { DURATION_CLASS_DAYS } from "@/utils/eventRows";
-import type { OccurrenceFilter } from "@/utils/events";
+import { EVENT_CATEGORIES, EVENT_PRIORITIES, type OccurrenceFilter } from "@/utils/events";
 import { formatEventTime } from "@/utils/eventTimes";
 import type { DateRange } from "@/utils/periods";
 
+// `toConditionValues` binds the placeholders of every condition in this file.
+
 /** All-day events are stored without a zone, so each bound has a margin that covers any zone offset. */
 const MARGIN_MS = DAY_MS;
+const LATEST_START = sql.placeholder("latestStart");
 
-function getLatestStart(range: DateRange): string {
-    return new Date(range.end.getTime() + MARGIN_MS).toISOString();
-}
-
-/** Joins one condition per duration class, which receives the earliest start from which that class reaches `time`. */
-function matchDurationClasses(time: Date, matchStart: (earliestStart: string) => SQL): SQL {
-    const conditions = DURATION_CLASS_DAYS.map((maxDays, durationClass) => {
-        const earliestStart = formatEventTime(time.getTime() - maxDays * DAY_MS - MARGIN_MS, true);
+/** Joins one condition per duration class, which receives the earliest start from which that class reaches the range. */
+function matchDurationClasses(matchStart: (earliestStart: SQL) => SQL): SQL {
+    const conditions = DURATION_CLASS_DAYS.map((_, durationClass) => {
+        const earliestStart = sql`${sql.placeholder(`earliestStart${durationClass}`)}`;
         return sql`("durationClass" = ${durationClass} and ${matchStart(earliestStart)})`;
     });
     return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
-/** Matches the single events and overrides that overlap `range`, and some near it. */
-export function matchSingleEvents(range: DateRange): SQL {
-    const latestStart = getLatestStart(range);
-    return matchDurationClasses(
-        range.start,
-        (earliestStart) => sql`"lastStart" is null and "start" between ${earliestStart} and ${latestStart}`,
-    );
-}
+const MATCHES_FILTER = sql`
+    "category" in (select value from json_each(${sql.placeholder("categories")}))
+    and "priority" in (select value from json_each(${sql.placeholder("priorities")}))`;
 
-/** Matches the series that can have an occurrence at or after `time`. */
-export function matchUnfinishedSeries(time: Date): SQL {
-    return matchDurationClasses(time, (earliestStart) => sql`"lastStart" >= ${earliestStart}`);
-}
+/** Matches the single events and overrides that overlap the range, and some near it. */
+export const IS_SINGLE_EVENT_NEAR_RANGE = sql`
+    ${matchDurationClasses((earliestStart) => sql`"lastStart" is null and "start" between ${earliestStart} and ${LATEST_START}`)}
+    and ("allDay" or ("end" >= ${sql.placeholder("rangeStart")} and "start" < ${sql.placeholder("rangeEnd")}))
+    and ${MATCHES_FILTER}`;
 
-/** Matches the series that can have an occurrence in `range`. */
-export function matchSeries(range: DateRange): SQL {
-    return sql`${matchUnfinishedSeries(range.start)} and "start" <= ${getLatestStart(range)}`;
-}
+/** Matches the series that can have an occurrence in the range. */
+export const IS_SERIES_NEAR_RANGE = sql`
+    ${matchDurationClasses((earliestStart) => sql`"lastStart" >= ${earliestStart}`)}
+    and "start" <= ${LATEST_START} and ${MATCHES_FILTER}`;
 
-export function matchFilter({ categories, priorities }: OccurrenceFilter): SQL | undefined {
-    return and(
-        categories?.length ? inArray(events.category, categories) : undefined,
-        priorities?.length ? inArray(events.priority, priorities) : undefined,
-    );
+export function toConditionValues(
+    range: DateRange,
+    { categories, priorities }: OccurrenceFilter = {},
+): Record<string, string> {
+    const earliestStarts = DURATION_CLASS_DAYS.map((maxDays, durationClass) => [
+        `earliestStart${durationClass}`,
+        formatEventTime(range.start.getTime() - maxDays * DAY_MS - MARGIN_MS, true),
+    ]);
+    return {
+        ...Object.fromEntries(earliestStarts),
+        ...toRangeValues(range),
+        latestStart: new Date(range.end.getTime() + MARGIN_MS).toISOString(),
+        categories: JSON.stringify(categories?.length ? categories : EVENT_CATEGORIES),
+        priorities: JSON.stringify(priorities?.length ? priorities : EVENT_PRIORITIES),
+    };
 }

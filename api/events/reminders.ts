@@ -1,27 +1,41 @@
-import { and, gt, isNotNull, or, sql } from "drizzle-orm";
+import { gt, or, sql, type SQL } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
+import { prepareQuery } from "@/api/database/queries";
 import { events, eventSnoozes } from "@/api/database/schema/events";
 import { getReminderStartRange, type Reminder, toReminder, toSeriesReminders } from "@/utils/eventReminders";
 import { getEventReference } from "@/utils/events";
 import { listSearchRanges } from "@/utils/eventTimes";
 import { toLocalWallTime } from "@/utils/timeZones";
 
+import { selectSeriesExpansions } from "./expansions";
 import { selectOccurrenceEvent } from "./occurrences";
-import { matchUnfinishedSeries } from "./rangeConditions";
-import { selectEventSummaries, selectSeriesExpansions, selectSeriesSummaries } from "./summaries";
+import { createSummarySelector, selectUnfinishedSeries } from "./summaries";
+
+/** Matches the first events whose `remindAt` follows the value of the placeholder `timeName`. */
+function matchNextReminders(allDay: boolean, timeName: string): SQL {
+    return sql`rowid in (
+        select rowid from ${events} where "allDay" = ${Number(allDay)} and "remindAt" > ${sql.placeholder(timeName)}
+        order by "remindAt" limit ${sql.placeholder("limit")}
+    )`;
+}
+
+const selectNextReminderEvents = createSummarySelector(
+    or(matchNextReminders(false, "instant"), matchNextReminders(true, "wallTime")),
+);
+
+const getPendingSnoozesQuery = prepareQuery((db) =>
+    db
+        .select()
+        .from(eventSnoozes)
+        .where(gt(eventSnoozes.fireAt, sql.placeholder("instant"))),
+);
 
 async function selectSingleReminders(db: Executor, now: number, limit: number): Promise<Reminder[]> {
-    const conditions = [false, true].map((allDay) => {
-        const currentTime = new Date(allDay ? toLocalWallTime(now) : now).toISOString();
-        return sql`rowid in (
-            select rowid from ${events} where "allDay" = ${Number(allDay)} and "remindAt" > ${currentTime}
-            order by "remindAt" limit ${limit}
-        )`;
-    });
-    return (await selectEventSummaries(db, or(...conditions))).map((event) =>
-        toReminder(event, getEventReference(event)),
-    );
+    const instant = new Date(now).toISOString();
+    const wallTime = new Date(toLocalWallTime(now)).toISOString();
+    const eventList = await selectNextReminderEvents(db, { instant, wallTime, limit });
+    return eventList.map((event) => toReminder(event, getEventReference(event)));
 }
 
 /**
@@ -30,9 +44,8 @@ async function selectSingleReminders(db: Executor, now: number, limit: number): 
  */
 export async function selectReminders(db: Executor, now: number, minimumCount: number): Promise<Reminder[]> {
     let reminders = await selectSingleReminders(db, now, minimumCount);
-    const seriesList = await selectSeriesSummaries(
-        db,
-        and(matchUnfinishedSeries(new Date(now)), isNotNull(events.reminderMin)),
+    const seriesList = (await selectUnfinishedSeries(db, new Date(now))).filter(
+        ({ reminderMin }) => reminderMin !== null,
     );
     for (const fireRange of listSearchRanges(now + 1)) {
         const expansions = await selectSeriesExpansions(db, seriesList, (series) =>
@@ -47,10 +60,7 @@ export async function selectReminders(db: Executor, now: number, minimumCount: n
 
 /** Returns the snoozed reminders that fire after the instant `now` and whose occurrence is still open and unmoved. */
 export async function selectSnoozedReminders(db: Executor, now: number): Promise<Reminder[]> {
-    const snoozes = await db
-        .select()
-        .from(eventSnoozes)
-        .where(gt(eventSnoozes.fireAt, new Date(now).toISOString()));
+    const snoozes = await getPendingSnoozesQuery(db).all({ instant: new Date(now).toISOString() });
     const reminders: Reminder[] = [];
     for (const snooze of snoozes) {
         const event = await selectOccurrenceEvent(db, snooze);

@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
+import { prepareQuery } from "@/api/database/queries";
 import { events, occurrenceStatuses } from "@/api/database/schema/events";
-import { toEventRow } from "@/utils/eventRows";
+import { toEventRow, type EventRow } from "@/utils/eventRows";
 import type { CalendarEvent, OccurrenceStatusRow } from "@/utils/events";
 
 const EVENT_BATCH_SIZE = 100;
@@ -12,10 +13,29 @@ const { durationClass, lastStart, remindAt, ...eventColumns } = getTableColumns(
 /** The columns of a CalendarEvent, without those that are derived. */
 export const EVENT_COLUMNS = eventColumns;
 
-const INSERTED_VALUES = Object.fromEntries(
-    Object.keys(getTableColumns(events))
-        .filter((name) => name !== "id")
-        .map((name) => [name, sql`excluded.${sql.identifier(name)}`]),
+const COLUMN_NAMES = Object.keys(getTableColumns(events)) as (keyof EventRow)[];
+
+/** The rows are bound as one JSON array of arrays, because Drizzle takes longer over each value than SQLite does. */
+const getUpsertQuery = prepareQuery((db) => {
+    const values = sql.raw(COLUMN_NAMES.map((_, index) => `value ->> ${index}`).join());
+    const assignments = COLUMN_NAMES.filter((name) => name !== "id").map((name) => [
+        name,
+        sql`excluded.${sql.identifier(name)}`,
+    ]);
+    return (
+        db
+            .insert(events)
+            // Without a WHERE clause, SQLite would read the ON of ON CONFLICT as a join constraint.
+            .select(sql`select ${values} from json_each(${sql.placeholder("rows")}) where true`)
+            .onConflictDoUpdate({ target: events.id, set: Object.fromEntries(assignments) })
+    );
+});
+
+const getEventQuery = prepareQuery((db) =>
+    db
+        .select(EVENT_COLUMNS)
+        .from(events)
+        .where(eq(events.id, sql.placeholder("id"))),
 );
 
 export function matchOverride(seriesId: string, occurrenceKey: string): SQL | undefined {
@@ -30,15 +50,17 @@ export async function selectEvents(db: Executor, condition?: SQL): Promise<Calen
     return db.select(EVENT_COLUMNS).from(events).where(condition);
 }
 
-export async function selectEvent(db: Executor, id: string): Promise<CalendarEvent | undefined> {
-    return (await selectEvents(db, eq(events.id, id)))[0];
+export function selectEvent(db: Executor, id: string): Promise<CalendarEvent | undefined> {
+    return getEventQuery(db).get({ id });
 }
 
 /** Inserts or replaces validated events in batches. */
 export async function upsertEvents(db: Executor, eventList: CalendarEvent[]): Promise<void> {
     for (let offset = 0; offset < eventList.length; offset += EVENT_BATCH_SIZE) {
         const rows = eventList.slice(offset, offset + EVENT_BATCH_SIZE).map(toEventRow);
-        await db.insert(events).values(rows).onConflictDoUpdate({ target: events.id, set: INSERTED_VALUES });
+        await getUpsertQuery(db).run({
+            rows: JSON.stringify(rows.map((row) => COLUMN_NAMES.map((name) => row[name]))),
+        });
     }
 }
 

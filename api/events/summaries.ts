@@ -1,11 +1,13 @@
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
-import { events, occurrenceStatuses } from "@/api/database/schema/events";
-import { type EventSummary, isSeries, type SeriesTiming } from "@/utils/events";
-import { formatEventTime, type TimeRange } from "@/utils/eventTimes";
-import type { SeriesExpansion } from "@/utils/recurrence";
-import { listSeriesStarts } from "@/utils/series";
+import { prepareQuery } from "@/api/database/queries";
+import { events } from "@/api/database/schema/events";
+import { type EventSummary, isSeries, type OccurrenceFilter, type SeriesTiming } from "@/utils/events";
+import { CALENDAR_END_TIME } from "@/utils/eventTimes";
+import type { DateRange } from "@/utils/periods";
+
+import { IS_SERIES_NEAR_RANGE, toConditionValues } from "./rangeConditions";
 
 export type SeriesSummary = EventSummary & SeriesTiming;
 
@@ -19,26 +21,29 @@ type FieldNames = readonly (keyof EventSummary)[];
 type StoredValue<Value> = Value extends boolean ? 0 | 1 : Value;
 type StoredValues<Names extends FieldNames> = { [Index in keyof Names]: StoredValue<EventSummary[Names[Index]]> };
 
-async function selectJson<Value>(db: Executor, query: SQL): Promise<Value> {
-    const [json] = await db.get<[string]>(query);
-    return JSON.parse(json);
-}
+/** Runs a prepared query with the values of its placeholders. */
+type Selector<Row> = (db: Executor, placeholderValues: Record<string, unknown>) => Promise<Row[]>;
 
 /**
- * Returns the fields `names` of each matching event as a tuple. SQLite aggregates the rows into one JSON value, because
- * JSON.parse is several times faster than reading and mapping hundreds of rows cell by cell.
+ * Returns a selector of the fields `names` of each matching event as a tuple. SQLite aggregates the rows into one JSON
+ * value, because JSON.parse is several times faster than reading and mapping hundreds of rows cell by cell.
  */
-export function selectEventValues<const Names extends FieldNames>(
-    db: Executor,
+export function createValueSelector<const Names extends FieldNames>(
     names: Names,
     condition: SQL | undefined,
-): Promise<StoredValues<Names>[]> {
+): Selector<StoredValues<Names>> {
     const columns = sql.raw(names.map((name) => `"${name}"`).join());
-    return selectJson(db, sql`select json_group_array(json_array(${columns})) from ${events} where ${condition}`);
+    const getQuery = prepareQuery((db) =>
+        db
+            .select({ json: sql<string>`json_group_array(json_array(${columns}))` })
+            .from(events)
+            .where(condition),
+    );
+    return async (db, placeholderValues) => JSON.parse((await getQuery(db).get(placeholderValues))?.json ?? "[]");
 }
 
-export async function selectEventSummaries(db: Executor, condition: SQL | undefined): Promise<EventSummary[]> {
-    return (await selectEventValues(db, SUMMARY_FIELDS, condition)).map((values) => ({
+function toEventSummary(values: StoredValues<typeof SUMMARY_FIELDS>): EventSummary {
+    return {
         id: values[0],
         title: values[1],
         category: values[2],
@@ -54,53 +59,26 @@ export async function selectEventSummaries(db: Executor, condition: SQL | undefi
         recurrenceRule: values[12],
         seriesId: values[13],
         recurrenceId: values[14],
-    }));
+    };
 }
 
-export async function selectSeriesSummaries(db: Executor, condition: SQL | undefined): Promise<SeriesSummary[]> {
-    return (await selectEventSummaries(db, condition)).filter(isSeries);
+export function createSummarySelector(condition: SQL | undefined): Selector<EventSummary> {
+    const selectValues = createValueSelector(SUMMARY_FIELDS, condition);
+    return async (db, placeholderValues) => (await selectValues(db, placeholderValues)).map(toEventSummary);
 }
 
-/** Returns the statuses in each `[seriesId, firstKey, lastKey]` range. An overridden occurrence counts as cancelled. */
-function selectStatuses(
+const selectSeriesNearRange = createSummarySelector(IS_SERIES_NEAR_RANGE);
+
+/** Returns the series that can have an occurrence in `range`. */
+export async function selectSeriesSummaries(
     db: Executor,
-    keyRanges: string[][],
-    omitsCompletions: boolean,
-): Promise<Record<number, SeriesExpansion["statuses"]>> {
-    const query = sql`
-        with ranges (rangeIndex, rangeSeriesId, firstKey, lastKey) as materialized (
-            select key, value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(keyRanges)})
-        )
-        select json_group_object(rangeIndex, json((
-            select json_group_object(occurrenceKey, status) from (
-                select occurrenceKey, status from ${occurrenceStatuses}
-                where eventId = rangeSeriesId and occurrenceKey between firstKey and lastKey
-                    ${sql`and status = 'cancelled'`.if(omitsCompletions)}
-                union all
-                select recurrenceId, 'cancelled' from ${events}
-                where seriesId = rangeSeriesId and recurrenceId between firstKey and lastKey
-            )
-        ))) from ranges`;
-    return selectJson(db, query);
+    range: DateRange,
+    filter?: OccurrenceFilter,
+): Promise<SeriesSummary[]> {
+    return (await selectSeriesNearRange(db, toConditionValues(range, filter))).filter(isSeries);
 }
 
-/** Expands each series over the range that `getStartRange` gives for it, and omits those with no start there. */
-export async function selectSeriesExpansions(
-    db: Executor,
-    seriesList: SeriesSummary[],
-    getStartRange: (series: SeriesSummary) => TimeRange,
-    { omitsCompletions = false } = {},
-): Promise<SeriesExpansion[]> {
-    const expansions = seriesList
-        .map((series) => ({ series, starts: listSeriesStarts(series, getStartRange(series)) }))
-        .filter(({ starts }) => starts.length > 0);
-    if (expansions.length === 0) return [];
-
-    const keyRanges = expansions.map(({ series, starts }) => [
-        series.id,
-        formatEventTime(starts[0] ?? 0, series.allDay),
-        formatEventTime(starts.at(-1) ?? 0, series.allDay),
-    ]);
-    const statuses = await selectStatuses(db, keyRanges, omitsCompletions);
-    return expansions.map(({ series, starts }, index) => ({ series, starts, statuses: statuses[index] }));
+/** Returns the series that can have an occurrence at or after `time`. */
+export function selectUnfinishedSeries(db: Executor, time: Date): Promise<SeriesSummary[]> {
+    return selectSeriesSummaries(db, { start: time, end: new Date(CALENDAR_END_TIME) });
 }

@@ -1,6 +1,8 @@
+import { min } from "date-fns/min";
 import { getTableColumns } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
+import { prepareQuery } from "@/api/database/queries";
 import { breakSettings } from "@/api/database/schema/breakSettings";
 import { selectOccurrences } from "@/api/events/occurrences";
 import { selectActiveSession } from "@/api/pomodoro/currentSession";
@@ -16,15 +18,16 @@ import {
     planBreaks,
     rotateExercise,
 } from "@/utils/microBreaks";
-import { type DateRange, shiftPeriod } from "@/utils/periods";
+import { type DateRange, getPeriodRange, shiftPeriod } from "@/utils/periods";
 
 /** Later breaks are checked against meetings by a later reconciliation, which keeps this query's range bounded. */
 const MEETING_LOOKAHEAD_DAYS = 14;
 
 const { id: _id, ...SETTINGS_COLUMNS } = getTableColumns(breakSettings);
+const getSettingsQuery = prepareQuery((db) => db.select(SETTINGS_COLUMNS).from(breakSettings));
 
 export async function selectBreakSettings(db: Executor, now: Date): Promise<BreakSettings> {
-    return (await db.select(SETTINGS_COLUMNS).from(breakSettings).get()) ?? createDefaultBreakSettings(now);
+    return (await getSettingsQuery(db).get()) ?? createDefaultBreakSettings(now);
 }
 
 /** Returns the ranges in which no break fires: the timed meetings in `range` and the running focus session. */
@@ -70,8 +73,17 @@ export async function selectRotatedSettings(db: Executor, now: Date): Promise<Br
 export async function selectUpcomingBreaks(db: Executor, now: Date, count: number): Promise<PlannedBreak[]> {
     const settings = await selectRotatedSettings(db, now);
     if (!settings.enabled && !settings.snooze) return [];
-    const busyRanges = await selectBusyRanges(db, { start: now, end: shiftPeriod("day", now, MEETING_LOOKAHEAD_DAYS) });
-    return planBreaks(settings, now, count, busyRanges);
+    const lookaheadEnd = shiftPeriod("day", now, MEETING_LOOKAHEAD_DAYS);
+    let breaks = planBreaks(settings, now, count, []);
+    let checkedUntil = now;
+    // Meetings are read up to the day of the last break. Skipping them can move that break to a later day.
+    while (checkedUntil < lookaheadEnd) {
+        const lastBreak = breaks.at(-1);
+        if (!lastBreak || new Date(lastBreak.at) < checkedUntil) break;
+        checkedUntil = min([getPeriodRange("day", new Date(lastBreak.at)).end, lookaheadEnd]);
+        breaks = planBreaks(settings, now, count, await selectBusyRanges(db, { start: now, end: checkedUntil }));
+    }
+    return breaks;
 }
 
 export function advanceBreakRotation({ database, clock }: Services): Promise<void> {

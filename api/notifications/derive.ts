@@ -2,7 +2,12 @@ import type { Services } from "@/api/services";
 import { selectLocalization } from "@/api/settings";
 import { MAX_PENDING_NOTIFICATIONS } from "@/constants/limits";
 import type { Language } from "@/constants/translations";
-import { type CountdownNotification, limitNotifications, type PlannedNotification } from "@/utils/notifications";
+import {
+    type CountdownNotification,
+    countMicroBreakSlots,
+    limitNotifications,
+    type PlannedNotification,
+} from "@/utils/notifications";
 
 import { deriveDelayedMessageNotifications } from "./delayedMessageNotifications";
 import { deriveEventNotifications } from "./eventNotifications";
@@ -13,12 +18,7 @@ import { derivePomodoroCountdown, derivePomodoroNotifications } from "./pomodoro
  * Each source returns its future notifications. One that has more than MAX_PENDING_NOTIFICATIONS returns at least the
  * earliest MAX_PENDING_NOTIFICATIONS + 1, so that the overflow is detected.
  */
-const NOTIFICATION_SOURCES = [
-    deriveEventNotifications,
-    derivePomodoroNotifications,
-    deriveMicroBreakNotifications,
-    deriveDelayedMessageNotifications,
-];
+const NOTIFICATION_SOURCES = [deriveEventNotifications, derivePomodoroNotifications, deriveDelayedMessageNotifications];
 
 export interface NotificationPlan {
     language: Language;
@@ -33,14 +33,17 @@ export function deriveNotificationPlan(
 ): Promise<NotificationPlan> {
     return services.database.read(async (db) => {
         const context = { db, now: services.clock.getCurrentTime(), ...(await selectLocalization(db, services)) };
-        const candidates = await Promise.all(
+        const derived = await Promise.all(
             NOTIFICATION_SOURCES.map((deriveNotifications) => deriveNotifications(context)),
         );
         const currentInstant = context.now.toISOString();
-        const futureCandidates = candidates.flat().filter(({ fireAt }) => fireAt > currentInstant);
+        const candidates = derived.flat().filter(({ fireAt }) => fireAt > currentInstant);
+        // One more than can be pending, so that an overflow is detected.
+        const breakCount = countMicroBreakSlots(limit, candidates.length) + 1;
+        candidates.push(...(await deriveMicroBreakNotifications(context, breakCount)));
         return {
             language: context.language,
-            notifications: limitNotifications(futureCandidates, limit, context.t),
+            notifications: limitNotifications(candidates, limit, context.t),
             countdown: await derivePomodoroCountdown(context),
         };
     });

@@ -1,17 +1,15 @@
 import { selectUpcomingBreaks } from "@/api/microBreaks/schedule";
-import { MAX_PENDING_NOTIFICATIONS } from "@/constants/limits";
 import { memoize } from "@/utils/memoize";
 import { type Exercise, EXERCISE_DURATIONS_SECONDS } from "@/utils/microBreaks";
 import type { PlannedNotification } from "@/utils/notifications";
 
 import type { NotificationContext } from "./context";
 
-export async function deriveMicroBreakNotifications({
-    db,
-    now,
-    t,
-}: NotificationContext): Promise<PlannedNotification[]> {
-    const breaks = await selectUpcomingBreaks(db, now, MAX_PENDING_NOTIFICATIONS + 1);
+export async function deriveMicroBreakNotifications(
+    { db, now, t }: NotificationContext,
+    breakCount: number,
+): Promise<PlannedNotification[]> {
+    const breaks = await selectUpcomingBreaks(db, now, breakCount);
     const title = t("microBreak.notificationTitle");
     const getBody = memoize((exercise: Exercise) => {
         const duration = t("microBreak.seconds", { count: EXERCISE_DURATIONS_SECONDS[exercise] });

@@ -1,20 +1,23 @@
 import { and } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
-import { isInRange } from "@/api/database/queries";
+import { prepareQuery, isInBoundRange, toRangeValues } from "@/api/database/queries";
 import { IS_FINISHED_SESSION, pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
 import type { Services } from "@/api/services";
 import type { DateRange } from "@/utils/periods";
 import { analyzeSessions, type DayPart, type SessionAnalysis } from "@/utils/pomodoroAnalysis";
 
-/** Sessions are grouped in JavaScript, because the part of the day depends on the zone's offset at each start. */
-async function selectSessionAnalysis(db: Executor, range: DateRange): Promise<SessionAnalysis> {
+const getFinishedSessionsQuery = prepareQuery((db) => {
     const { start, state, actualMin, distractions } = pomodoroSessions;
-    const sessions = await db
+    return db
         .select({ start, state, actualMin, distractions })
         .from(pomodoroSessions)
-        .where(and(isInRange(start, range), IS_FINISHED_SESSION));
-    return analyzeSessions(sessions);
+        .where(and(isInBoundRange(start), IS_FINISHED_SESSION));
+});
+
+/** Sessions are grouped in JavaScript, because the part of the day depends on the zone's offset at each start. */
+async function selectSessionAnalysis(db: Executor, range: DateRange): Promise<SessionAnalysis> {
+    return analyzeSessions(await getFinishedSessionsQuery(db).all(toRangeValues(range)));
 }
 
 export function getSessionAnalysis({ database }: Services, range: DateRange): Promise<SessionAnalysis> {

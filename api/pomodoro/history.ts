@@ -1,7 +1,7 @@
 import { and, count, desc, eq, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
-import { isInRange, type Page } from "@/api/database/queries";
+import { isInBoundRange, prepareQuery, toRangeValues, type Page } from "@/api/database/queries";
 import { IS_FINISHED_SESSION, pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
 import { writeAndReconcile } from "@/api/notifications/reconcile";
 import type { Services } from "@/api/services";
@@ -13,13 +13,16 @@ export interface FocusTotals {
     sessionCount: number;
 }
 
-/** Totals the completed sessions that started in `range`. */
-export async function selectFocusTotals(db: Executor, range: DateRange): Promise<FocusTotals> {
-    const totals = await db
+const getFocusTotalsQuery = prepareQuery((db) =>
+    db
         .select({ focusMin: sql<number>`total(${pomodoroSessions.actualMin})`, sessionCount: count() })
         .from(pomodoroSessions)
-        .where(and(isInRange(pomodoroSessions.start, range), eq(pomodoroSessions.state, "completed")))
-        .get();
+        .where(and(isInBoundRange(pomodoroSessions.start), eq(pomodoroSessions.state, "completed"))),
+);
+
+/** Totals the completed sessions that started in `range`. */
+export async function selectFocusTotals(db: Executor, range: DateRange): Promise<FocusTotals> {
+    const totals = await getFocusTotalsQuery(db).get(toRangeValues(range));
     return totals ?? { focusMin: 0, sessionCount: 0 };
 }
 

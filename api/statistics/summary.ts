@@ -3,7 +3,7 @@ import { lt } from "drizzle-orm";
 import { selectReachedMilestones } from "@/api/achievements";
 import type { Executor } from "@/api/database/database";
 import { achievements } from "@/api/database/schema/achievements";
-import { selectOccurrences } from "@/api/events/occurrences";
+import { selectOccurrenceSpans } from "@/api/events/spans";
 import { selectMeetingTotals } from "@/api/meetingLogs";
 import { selectLeastDistractedDayPart } from "@/api/pomodoro/analysis";
 import type { Services } from "@/api/services";
@@ -25,15 +25,15 @@ async function selectEventStatistics(
     db: Executor,
     { current, previous }: Comparison<DateRange>,
 ): Promise<EventStatistics> {
-    const occurrences = await selectOccurrences(db, { start: previous.start, end: current.end });
+    const spans = await selectOccurrenceSpans(db, { start: previous.start, end: current.end });
     return {
         taskCompletion: {
-            current: calculateTaskCompletion(occurrences, current),
-            previous: calculateTaskCompletion(occurrences, previous),
+            current: calculateTaskCompletion(spans, current),
+            previous: calculateTaskCompletion(spans, previous),
         },
         workLifeBalance: {
-            current: calculateWorkLifeBalance(occurrences, current),
-            previous: calculateWorkLifeBalance(occurrences, previous),
+            current: calculateWorkLifeBalance(spans, current),
+            previous: calculateWorkLifeBalance(spans, previous),
         },
     };
 }
