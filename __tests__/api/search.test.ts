@@ -19,6 +19,8 @@ const TITLES = [
     "Встреча",
     "季度预算评审",
     "it's fine",
+    "Café in Hà Nội",
+    "Resume",
 ];
 
 let services;
@@ -44,6 +46,9 @@ describe("matching", () => {
         ["it’s", ["it's fine"]],
         ["ＯＦＦsite", ["Offsite"]],
         ["übERGABE", ["Übergabe"]],
+        ["ubergabe", ["Übergabe"]],
+        ["cafe NOI", ["Café in Hà Nội"]],
+        ["résumé", ["Resume"]],
         ["встреча", ["Встреча"]],
         ["预算", ["季度预算评审"]],
         ["  projector  offsite ", ["Offsite"]],
@@ -102,4 +107,18 @@ test("a series is found once, at its next occurrence that is not cancelled", asy
     await deleteOccurrence(services, { eventId: "series", occurrenceKey: "2027-03-15T10:00:00.000Z", scope: "this" });
 
     expect(await runSearch("sync")).toMatchObject([{ eventId: "series", occurrenceKey: "2027-03-22T10:00:00.000Z" }]);
+});
+
+test("single events of any duration are listed from latest to earliest", async () => {
+    services = await createTestServices();
+    const times = [
+        ["2027-01-01T10:00:00.000Z", "2027-01-01T11:00:00.000Z"],
+        ["2027-01-02T10:00:00.000Z", "2027-03-01T11:00:00.000Z"],
+        ["2027-01-03T10:00:00.000Z", "2027-01-03T11:00:00.000Z"],
+    ];
+    for (const [start, end] of times) await saveEvent(services, buildEvent({ id: start, title: "Trip", start, end }));
+
+    const results = await runSearch("trip", "event", { offset: 0, limit: 2 });
+
+    expect(results.map(({ id }) => id)).toEqual(["2027-01-03T10:00:00.000Z", "2027-01-02T10:00:00.000Z"]);
 });
