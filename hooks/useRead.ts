@@ -3,10 +3,11 @@ import {
     type QueryKey,
     useInfiniteQuery,
     useQuery,
+    useQueryClient,
     type UseQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
-import { useMemo } from "react";
+import { useNavigation, useNavigationContainerRef } from "expo-router";
+import { useEffect, useMemo } from "react";
 
 import type { Page } from "@/api/database/queries";
 import type { Services } from "@/api/services";
@@ -21,12 +22,29 @@ interface ReadOptions {
 }
 
 /**
- * A covered screen neither refetches nor re-renders until it is shown again. It stays subscribed, because react-query
- * removes a query without observers after five minutes, and reloading it would unmount a form with unsaved input.
+ * Returns the `enabled` option of a query. It is a function, so that covering a screen does not re-render every
+ * component that reads. The query stays subscribed, because react-query removes one without observers after five
+ * minutes, and reloading it would unmount a form with unsaved input.
  */
-function useFocusOptions(enabled = true): { enabled: boolean; notifyOnChangeProps: [] | undefined } {
-    const isFocused = useIsFocused();
-    return { enabled: enabled && isFocused, notifyOnChangeProps: isFocused ? undefined : [] };
+function useEnabledInFront(enabled = true): () => boolean {
+    const navigation = useNavigation();
+    return () => enabled && navigation.isFocused();
+}
+
+/** After each navigation, runs the queries that went stale while their screen was covered. Call it once. */
+export function useRefetchOnNavigation(): void {
+    const queryClient = useQueryClient();
+    const navigationRef = useNavigationContainerRef();
+    useEffect(
+        () =>
+            navigationRef.addListener("state", () =>
+                queryClient.refetchQueries(
+                    { type: "active", predicate: (query) => query.isStaleByTime(Infinity) },
+                    { cancelRefetch: false },
+                ),
+            ),
+        [navigationRef, queryClient],
+    );
 }
 
 /** Runs an `api/` query while the calling screen is in front. */
@@ -40,7 +58,7 @@ export function useRead<Data>(
         queryKey,
         queryFn: () => readData(services),
         placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-        ...useFocusOptions(enabled),
+        enabled: useEnabledInFront(enabled),
     });
 }
 
@@ -64,7 +82,7 @@ export function usePagedRead<Row>(
         initialPageParam: 0,
         getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined),
         placeholderData: keepPreviousData,
-        ...useFocusOptions(),
+        enabled: useEnabledInFront(),
     });
     const rows = useMemo(() => data?.pages.flat(), [data]);
 

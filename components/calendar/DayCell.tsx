@@ -26,6 +26,7 @@ interface DayState {
 interface DayCellProps extends DayState {
     dayKey: string;
     categories?: EventCategory[];
+    categoryLabels: Record<EventCategory, string>;
     onSelect: (day: Date) => void;
 }
 
@@ -38,6 +39,7 @@ function getNumberColor({ isSelected, isToday, isOutsideMonth }: DayState): Text
 export const DayCell = memo(function DayCell({
     dayKey,
     categories = [],
+    categoryLabels,
     onSelect,
     ...state
 }: DayCellProps): ReactElement {
@@ -49,7 +51,7 @@ export const DayCell = memo(function DayCell({
         formatDate(day, "longWeekdayDayMonth"),
         state.isToday && t("common.today"),
         state.isSelected && t("calendar.selected"),
-        ...categories.map((category) => t(`events.categories.${category}`)),
+        ...categories.map((category) => categoryLabels[category]),
     ];
     const tint = applyOpacity(colors.accent, state.isToday ? 0.15 : 0);
     return (

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -31,6 +32,9 @@ export function DayGrid({
     categoriesByDay,
     onSelectDay,
 }: DayGridProps): ReactElement {
+    const { t } = useTranslation();
+    // Translated here, because the cells would translate them two hundred times.
+    const categoryLabels = useMemo(() => t("events.categories", { returnObjects: true }), [t]);
     const { formatDate } = useFormatter();
     const todayKey = getDayKey(useToday());
     const selectedDayKey = selectedDay && getDayKey(selectedDay);
@@ -60,6 +64,7 @@ export function DayGrid({
                             key={dayKey}
                             dayKey={dayKey}
                             categories={categoriesByDay?.[dayKey]}
+                            categoryLabels={categoryLabels}
                             isSelected={dayKey === selectedDayKey}
                             isToday={dayKey === todayKey}
                             isOutsideMonth={!dayKey.startsWith(monthKey)}

@@ -6,6 +6,7 @@ import { usePreferences } from "@/contexts/preferences";
 import { useAppLifecycle } from "@/hooks/useAppLifecycle";
 import { useColors } from "@/hooks/useColors";
 import { usePomodoroResolution } from "@/hooks/usePomodoro";
+import { useRefetchOnNavigation } from "@/hooks/useRead";
 
 import { ConfirmHost } from "./ConfirmHost";
 import { StartupGate } from "./StartupGate";
@@ -14,6 +15,7 @@ import { ToastHost } from "./ToastHost";
 /** A component of its own, so that its state changes do not re-render the navigator. */
 function BackgroundEffects(): null {
     useAppLifecycle();
+    useRefetchOnNavigation();
     usePomodoroResolution();
     return null;
 }

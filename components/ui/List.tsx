@@ -4,6 +4,9 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { GUTTER, SPACING } from "@/constants/layout";
 
+/** FlashList lays out a new list in batches until the viewport is full. Its default of 2 rows takes up to six passes. */
+const BATCH_OPTIONS = { initialDrawBatchSize: 12 };
+
 /** The ItemSeparatorComponent of a list of cards. */
 export function CardGap(): ReactElement {
     return <View style={styles.cardGap} />;
@@ -28,6 +31,7 @@ export function List<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashLi
             <FlashList
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
+                overrideProps={BATCH_OPTIONS}
                 CellRendererComponent={ListCell}
                 // The default keeps the first visible row in place, which would hide a row added above it.
                 maintainVisibleContentPosition={{ disabled: true }}

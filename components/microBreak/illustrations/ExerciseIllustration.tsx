@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useEffect } from "react";
+import { type ComponentType, type ReactElement, useDeferredValue, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Easing, useReducedMotion, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 
@@ -36,6 +36,8 @@ interface ExerciseIllustrationProps {
 export function ExerciseIllustration({ exercise, size, isAnimated }: ExerciseIllustrationProps): ReactElement {
     const { Drawing, backgroundColor, durationMs } = ILLUSTRATIONS[exercise];
     const progress = useSharedValue(1);
+    // The drawings have more views than the rest of their screen, so they mount after it.
+    const isDrawn = useDeferredValue(true, false);
     const isMotionReduced = useReducedMotion();
 
     useEffect(() => {
@@ -46,9 +48,7 @@ export function ExerciseIllustration({ exercise, size, isAnimated }: ExerciseIll
 
     return (
         <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor }]}>
-            <IllustrationContext value={{ size, progress }}>
-                <Drawing />
-            </IllustrationContext>
+            <IllustrationContext value={{ size, progress }}>{isDrawn && <Drawing />}</IllustrationContext>
         </View>
     );
 }
