@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
-import type { TimelineEntry } from "@/utils/achievements";
+import type { Achievement, TimelineEntry } from "@/utils/achievements";
 import { createExcerpt } from "@/utils/excerpt";
 import { parseDayKey } from "@/utils/periods";
 
@@ -26,11 +26,11 @@ const TAG_COLORS = {
     problemSolving: "warning",
 } as const;
 
-export function AchievementCard({
+export const AchievementCard = memo(function AchievementCard({
     achievement,
     milestone,
-    onPress,
-}: TimelineEntry & { onPress: () => void }): ReactElement {
+    onEdit,
+}: TimelineEntry & { onEdit: (achievement: Achievement) => void }): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const { formatDate } = useFormatter();
@@ -38,7 +38,7 @@ export function AchievementCard({
     const date = parseDayKey(achievement.date);
     const detail = createExcerpt(achievement.detail.trim());
     return (
-        <Touchable onPress={onPress}>
+        <Touchable onPress={() => onEdit(achievement)}>
             <Row gap="md" align="flex-start">
                 <Column align="center" style={styles.date}>
                     <AppText variant="figure" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
@@ -70,7 +70,7 @@ export function AchievementCard({
             </Row>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     date: { minWidth: SPACING.xxl, paddingTop: SPACING.md },

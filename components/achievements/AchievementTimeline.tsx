@@ -71,7 +71,7 @@ export function AchievementTimeline({
                                     title={formatDate(parseDayKey(item.achievement.date), "monthYear")}
                                 />
                             )}
-                            <AchievementCard {...item} onPress={() => onEdit(item.achievement)} />
+                            <AchievementCard {...item} onEdit={onEdit} />
                         </Column>
                     )}
                 />

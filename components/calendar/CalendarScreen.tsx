@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { EventEditor } from "@/components/eventEditor/EventEditor";
-import { getTargetId, openOccurrence, useEditorStack } from "@/components/eventEditor/useEditorStack";
+import { getTargetId, useEditorStack } from "@/components/eventEditor/useEditorStack";
 import { NotificationBanner } from "@/components/ui/NotificationBanner";
 import { Screen } from "@/components/ui/Screen";
 import { usePreferences } from "@/contexts/preferences";
@@ -29,7 +29,7 @@ export function CalendarScreen(): ReactElement {
     const [filter, setFilter] = useState(EMPTY_FILTER);
     const [isFilterOpen, setIsFilterOpen] = useState(false);
     const [quickAddId, setQuickAddId] = useState(() => createId());
-    const { targets, openDraft, closeEditor } = useEditorStack(revealEvent);
+    const { targets, openOccurrence, openDraft, closeEditor } = useEditorStack(revealEvent);
 
     /** Changes the day and the filter as far as they hide `event`. */
     function revealEvent(event: CalendarEvent): void {

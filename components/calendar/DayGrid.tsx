@@ -59,9 +59,9 @@ export function DayGrid({
             </Row>
             {weeks.map((dayKeys, weekIndex) => (
                 <Row key={weekIndex}>
-                    {dayKeys.map((dayKey) => (
+                    {dayKeys.map((dayKey, weekdayIndex) => (
                         <DayCell
-                            key={dayKey}
+                            key={weekdayIndex}
                             dayKey={dayKey}
                             categories={categoriesByDay?.[dayKey]}
                             categoryLabels={categoryLabels}

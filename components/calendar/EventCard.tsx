@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -22,10 +22,10 @@ interface EventCardProps {
     occurrence: Occurrence;
     /** The day that the card is listed under, which a multi-day occurrence may have begun before. */
     day?: Date;
-    onPress: () => void;
+    onOpen: (occurrence: Occurrence) => void;
 }
 
-export function EventCard({ occurrence, day, onPress }: EventCardProps): ReactElement {
+export const EventCard = memo(function EventCard({ occurrence, day, onOpen }: EventCardProps): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
@@ -39,7 +39,7 @@ export function EventCard({ occurrence, day, onPress }: EventCardProps): ReactEl
             <Card style={styles.card}>
                 <Touchable
                     aria-label={describeOccurrence(occurrence, startText, t)}
-                    onPress={() => onPress()}
+                    onPress={() => onOpen(occurrence)}
                     style={styles.target}>
                     <Row gap="md">
                         <CategoryBar category={category} />
@@ -61,7 +61,7 @@ export function EventCard({ occurrence, day, onPress }: EventCardProps): ReactEl
             </Card>
         </Row>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { flex: 1, flexDirection: "row", alignItems: "center", paddingLeft: 0, paddingVertical: 0 },

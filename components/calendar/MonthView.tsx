@@ -74,7 +74,7 @@ export function MonthView({
         <List
             data={occurrences}
             keyExtractor={getOccurrenceId}
-            renderItem={({ item }) => <EventCard occurrence={item} day={selectedDay} onPress={() => onOpen(item)} />}
+            renderItem={({ item }) => <EventCard occurrence={item} day={selectedDay} onOpen={onOpen} />}
             ItemSeparatorComponent={CardGap}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyDay}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { useToday } from "@/hooks/useClock";
 import { getDayKey, parseDayKey } from "@/utils/periods";
@@ -12,5 +12,6 @@ export function useSelectedDay(): [selectedDay: Date, selectDay: (day: Date) => 
         (day: Date) => setOtherDayKey(getDayKey(day) === todayKey ? null : getDayKey(day)),
         [todayKey],
     );
-    return [otherDayKey === null ? today : parseDayKey(otherDayKey), selectDay];
+    const timestamp = (otherDayKey === null ? today : parseDayKey(otherDayKey)).getTime();
+    return [useMemo(() => new Date(timestamp), [timestamp]), selectDay];
 }

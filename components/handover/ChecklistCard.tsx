@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -17,7 +17,7 @@ import { describeChecklist } from "@/utils/handoverText";
 
 import { TYPE_ICONS } from "./typeIcons";
 
-export function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): ReactElement {
+export const ChecklistCard = memo(function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
@@ -43,7 +43,7 @@ export function ChecklistCard({ checklist }: { checklist: ChecklistSummary }): R
             </Card>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.md, paddingBottom: SPACING.lg },

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { IndexedItem } from "@/api/handover/checklists";
 import { AppText } from "@/components/ui/AppText";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { Row } from "@/components/ui/Flex";
@@ -11,16 +12,20 @@ import { SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
 import { createExcerpt } from "@/utils/excerpt";
-import type { ChecklistItem } from "@/utils/handover";
 import { getDayKey, parseDayKey } from "@/utils/periods";
 
-interface ChecklistItemRowProps {
-    item: ChecklistItem;
-    onToggle: (done: boolean) => void;
-    onEdit: () => void;
+interface ChecklistItemRowProps extends IndexedItem {
+    onSave: (item: IndexedItem) => void;
+    onEdit: (item: IndexedItem) => void;
 }
 
-export function ChecklistItemRow({ item, onToggle, onEdit }: ChecklistItemRowProps): ReactElement {
+export const ChecklistItemRow = memo(function ChecklistItemRow({
+    checklistId,
+    item,
+    index,
+    onSave,
+    onEdit,
+}: ChecklistItemRowProps): ReactElement {
     const { t } = useTranslation();
     const { formatDay } = useFormatter();
     const today = useToday();
@@ -34,8 +39,15 @@ export function ChecklistItemRow({ item, onToggle, onEdit }: ChecklistItemRowPro
     const assignment = [owner, dueText].filter(Boolean).join(" · ");
     return (
         <Row gap="md">
-            <Checkbox label={text} isChecked={done} onChange={onToggle} />
-            <Touchable accessibilityHint={t("handover.items.editTitle")} onPress={onEdit} style={styles.texts}>
+            <Checkbox
+                label={text}
+                isChecked={done}
+                onChange={(isChecked) => onSave({ checklistId, item: { ...item, done: isChecked }, index })}
+            />
+            <Touchable
+                accessibilityHint={t("handover.items.editTitle")}
+                onPress={() => onEdit({ checklistId, item, index })}
+                style={styles.texts}>
                 <TaskTitle variant="body" isDone={done}>
                     {text}
                 </TaskTitle>
@@ -52,7 +64,7 @@ export function ChecklistItemRow({ item, onToggle, onEdit }: ChecklistItemRowPro
             </Touchable>
         </Row>
     );
-}
+});
 
 const styles = StyleSheet.create({
     texts: { flex: 1, paddingVertical: SPACING.md },

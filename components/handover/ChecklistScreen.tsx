@@ -11,7 +11,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { List } from "@/components/ui/List";
 import { Screen } from "@/components/ui/Screen";
 import { useChecklist, useSaveChecklistItem } from "@/hooks/useHandoverChecklists";
-import { type ChecklistItem, createChecklistItem, type HandoverChecklist } from "@/utils/handover";
+import { createChecklistItem, type HandoverChecklist } from "@/utils/handover";
 
 import { AddItemButton } from "./AddItemButton";
 import { ChecklistItemRow } from "./ChecklistItemRow";
@@ -23,19 +23,16 @@ import { ItemsHeader } from "./ItemsHeader";
 
 function ChecklistDetail({ checklist }: { checklist: HandoverChecklist }): ReactElement {
     const { t } = useTranslation();
-    const saveChecklistItem = useSaveChecklistItem();
+    const { mutate: saveItem } = useSaveChecklistItem();
     const [editedItem, setEditedItem] = useState<IndexedItem>();
     const [isExporting, setIsExporting] = useState(false);
     const { id: checklistId, title, items } = checklist;
-    const saveItem = (item: ChecklistItem, index: number): void =>
-        saveChecklistItem.mutate({ checklistId, item, index });
-    const editItem = (item: ChecklistItem, index: number): void => setEditedItem({ checklistId, item, index });
 
     const footer = (
         <Row gap="sm" align="stretch">
             <AddItemButton
                 itemCount={items.length}
-                onAdd={(item) => editItem(createChecklistItem(item), items.length)}
+                onAdd={(item) => setEditedItem({ checklistId, item: createChecklistItem(item), index: items.length })}
             />
             <Button grows icon={ExportIcon} label={t("handover.export.title")} onPress={() => setIsExporting(true)} />
         </Row>
@@ -48,16 +45,18 @@ function ChecklistDetail({ checklist }: { checklist: HandoverChecklist }): React
                 keyExtractor={({ id }) => id}
                 renderItem={({ item, index }) => (
                     <ChecklistItemRow
+                        checklistId={checklistId}
                         item={item}
-                        onToggle={(done) => saveItem({ ...item, done }, index)}
-                        onEdit={() => editItem(item, index)}
+                        index={index}
+                        onSave={saveItem}
+                        onEdit={setEditedItem}
                     />
                 )}
                 ItemSeparatorComponent={Divider}
                 ListHeaderComponent={
                     <Column gap="xl">
                         <ChecklistOverview checklist={checklist} />
-                        <ItemsHeader items={items} onMove={saveItem} />
+                        <ItemsHeader items={items} onMove={(item, index) => saveItem({ checklistId, item, index })} />
                     </Column>
                 }
             />

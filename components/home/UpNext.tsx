@@ -12,9 +12,13 @@ import { getEventHref } from "@/hooks/navigation";
 import { useCurrentMinute } from "@/hooks/useClock";
 import { useNextOccurrence } from "@/hooks/useEvents";
 import { useFormatter } from "@/hooks/useFormatter";
-import { getOccurrenceRange } from "@/utils/events";
+import { getOccurrenceRange, type OccurrenceReference } from "@/utils/events";
 
 import { AddPrompt } from "./AddPrompt";
+
+function openInCalendar({ eventId, occurrenceKey }: OccurrenceReference): void {
+    router.navigate(getEventHref(eventId, occurrenceKey));
+}
 
 export function UpNext(): ReactElement {
     const { t } = useTranslation();
@@ -39,10 +43,7 @@ export function UpNext(): ReactElement {
             <QueryView query={nextQuery}>
                 {(occurrence) =>
                     occurrence ? (
-                        <EventCard
-                            occurrence={occurrence}
-                            onPress={() => router.navigate(getEventHref(occurrence.eventId, occurrence.occurrenceKey))}
-                        />
+                        <EventCard occurrence={occurrence} onOpen={openInCalendar} />
                     ) : (
                         <AddPrompt label={t("home.next.prompt")} href="/calendar" />
                     )

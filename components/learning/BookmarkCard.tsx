@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -19,7 +19,7 @@ interface BookmarkCardProps {
     onEdit: (bookmark: Bookmark) => void;
 }
 
-export function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElement {
+export const BookmarkCard = memo(function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElement {
     const { t } = useTranslation();
     const setBookmarkDone = useSetBookmarkDone();
     const { id, title, url } = bookmark;
@@ -49,7 +49,7 @@ export function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElem
             </Row>
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { paddingRight: SPACING.xs },

@@ -1,5 +1,5 @@
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
@@ -9,7 +9,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useDeleteMeetingLog } from "@/hooks/useMeetings";
 import type { MeetingLog } from "@/utils/meetingCost";
 
-export function MeetingRow({ entry }: { entry: MeetingLog }): ReactElement {
+export const MeetingRow = memo(function MeetingRow({ entry }: { entry: MeetingLog }): ReactElement {
     const { t } = useTranslation();
     const { formatDay, formatDuration, formatMoney } = useFormatter();
     const today = useToday();
@@ -38,4 +38,4 @@ export function MeetingRow({ entry }: { entry: MeetingLog }): ReactElement {
             {isMenuOpen && <MenuSheet title={title} items={[deleteItem]} onClose={() => setIsMenuOpen(false)} />}
         </>
     );
-}
+});

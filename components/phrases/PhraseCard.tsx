@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -14,7 +14,7 @@ interface PhraseCardProps {
     onOpen: (phrase: Phrase) => void;
 }
 
-export function PhraseCard({ phrase, onOpen }: PhraseCardProps): ReactElement {
+export const PhraseCard = memo(function PhraseCard({ phrase, onOpen }: PhraseCardProps): ReactElement {
     const { title, text } = phrase;
     return (
         <Touchable onPress={() => onOpen(phrase)}>
@@ -30,4 +30,4 @@ export function PhraseCard({ phrase, onOpen }: PhraseCardProps): ReactElement {
             </Card>
         </Touchable>
     );
-}
+});

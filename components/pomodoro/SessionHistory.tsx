@@ -56,7 +56,7 @@ export function SessionHistory({ header }: { header: ReactElement }): ReactEleme
         return (
             <>
                 {continuesDay ? <Divider /> : <DayHeading day={new Date(item.start)} />}
-                <SessionRow session={item} onPress={() => setOpenSession(item)} />
+                <SessionRow session={item} onOpen={setOpenSession} />
             </>
         );
     }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -13,10 +13,10 @@ import type { PomodoroSession } from "@/utils/pomodoro";
 
 interface SessionRowProps {
     session: PomodoroSession;
-    onPress: () => void;
+    onOpen: (session: PomodoroSession) => void;
 }
 
-export function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
+export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionRowProps): ReactElement {
     const { t } = useTranslation();
     const { formatTime, formatDuration } = useFormatter();
     const hasLargeText = useHasLargeText();
@@ -31,7 +31,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
     const resultText = <AppText variant={isCompleted ? "figure" : "caption"}>{result}</AppText>;
 
     return (
-        <Touchable aria-label={[startTime, title, result, distractions].join(", ")} onPress={() => onPress()}>
+        <Touchable aria-label={[startTime, title, result, distractions].join(", ")} onPress={() => onOpen(session)}>
             <Row gap="md" style={styles.row}>
                 <TimeColumn>{startTime}</TimeColumn>
                 <Column grows>
@@ -43,7 +43,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
             </Row>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.md },

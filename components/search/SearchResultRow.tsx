@@ -6,7 +6,7 @@ import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardr
 import { HandshakeIcon } from "phosphor-react-native/src/icons/Handshake";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { TrophyIcon } from "phosphor-react-native/src/icons/Trophy";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -47,7 +47,7 @@ function getResultHref(result: SearchResult): Href {
     }
 }
 
-export function SearchResultRow({ result }: { result: SearchResult }): ReactElement {
+export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
     const formatter = useFormatter();
@@ -74,7 +74,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
             </Row>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.md },

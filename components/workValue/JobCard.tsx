@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -19,10 +19,10 @@ import { useHomePrices } from "./useHomePrices";
 interface JobCardProps {
     evaluation: JobEvaluation;
     highestScore: number | null;
-    onPress: () => void;
+    onSelect: (id: string) => void;
 }
 
-export function JobCard({ evaluation, highestScore, onPress }: JobCardProps): ReactElement {
+export const JobCard = memo(function JobCard({ evaluation, highestScore, onSelect }: JobCardProps): ReactElement {
     const { t } = useTranslation();
     const { language, formatter } = usePreferences();
     const { formatScore } = useHomePrices();
@@ -31,7 +31,7 @@ export function JobCard({ evaluation, highestScore, onPress }: JobCardProps): Re
     const wageText = t("workValue.hourly", { wage: formatter.formatMoney(realHourly, currency) });
 
     return (
-        <Touchable onPress={onPress}>
+        <Touchable onPress={() => onSelect(evaluation.id)}>
             <Card style={styles.card}>
                 <Row gap="md">
                     <Column grows>
@@ -52,7 +52,7 @@ export function JobCard({ evaluation, highestScore, onPress }: JobCardProps): Re
             </Card>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.md, paddingBottom: SPACING.lg },

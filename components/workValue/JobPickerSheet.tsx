@@ -35,7 +35,7 @@ export function JobPickerSheet({ excludedId, onSelect, onClose }: JobPickerSheet
                             <JobCard
                                 evaluation={item}
                                 highestScore={evaluations[0]?.score ?? null}
-                                onPress={() => selectJob(item.id)}
+                                onSelect={selectJob}
                             />
                         )}
                         ItemSeparatorComponent={CardGap}

@@ -48,11 +48,7 @@ export function WorkValueScreen(): ReactElement {
                             data={evaluations}
                             keyExtractor={({ id }) => id}
                             renderItem={({ item }) => (
-                                <JobCard
-                                    evaluation={item}
-                                    highestScore={highest.score}
-                                    onPress={() => openJob(item.id)}
-                                />
+                                <JobCard evaluation={item} highestScore={highest.score} onSelect={openJob} />
                             )}
                             ItemSeparatorComponent={CardGap}
                             ListFooterComponent={
