@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/constants/time";
 
+import { modulo } from "./epochDays";
 import { memoize } from "./memoize";
 
 // An instant is milliseconds since the epoch. A wall time is a clock reading in the same unit: Date.UTC of its fields.
@@ -127,6 +128,7 @@ export function toLocalWallTime(instant: number): number {
 
 /** `toInstant` in the device's zone. */
 export function fromLocalWallTime(wallTime: number): number {
-    // An ISO time without the "Z" is parsed as local time.
-    return Date.parse(new Date(wallTime).toISOString().slice(0, -1));
+    const date = new Date(wallTime);
+    const millisecondOfDay = modulo(wallTime, DAY_MS);
+    return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 0, 0, 0, millisecondOfDay).getTime();
 }

@@ -4,6 +4,7 @@ import { DAYS_PER_WEEK, DAY_MS, SECOND_MS } from "@/constants/time";
 import type { EventTimes } from "@/utils/events";
 import { formatEventTime } from "@/utils/eventTimes";
 import { formatRuleTime } from "@/utils/recurrenceRule";
+import { parseWallTimeFields } from "@/utils/wallTimeFields";
 
 import { ComponentError } from "./errors";
 
@@ -31,9 +32,8 @@ export interface Duration {
 export function parseTimeValue(text: string): TimeValue {
     const [, year, month, day, hour, minute = "00", second = "00", suffix] =
         TIME_PATTERN.exec(text.trim().toUpperCase()) ?? [];
-    const date = new Date(`${year}-${month}-${day}T${hour ?? "00"}:${minute}:${second}Z`);
-    // Date rolls 30 February over into March. T240000 is the one valid rollover.
-    if (date.getUTCDate() !== Number(day) && (hour !== "24" || Number.isNaN(date.getTime()))) {
+    const date = new Date(parseWallTimeFields([year, month, day, hour ?? "00", minute, second]));
+    if (Number.isNaN(date.getTime())) {
         throw new ComponentError("invalidTime", `Expected a DATE or DATE-TIME value, received "${text}"`);
     }
     if (date.getUTCFullYear() < MIN_YEAR || date.getUTCFullYear() > MAX_YEAR) {

@@ -21,6 +21,8 @@ const LATER_EVENT = buildVevent("UID:later", "SUMMARY:Later");
 test.each([
     ["an unreadable start", buildVevent("DTSTART:tomorrow"), "invalidTime"],
     ["30 February", buildVevent("DTSTART:20270230T090000Z"), "invalidTime"],
+    ["the month 13", buildVevent("DTSTART:20271301T090000Z"), "invalidTime"],
+    ["the minute 60", buildVevent("DTSTART:20270301T096000Z"), "invalidTime"],
     ["the hour 25", buildVevent("DTSTART:20270301T250000Z"), "invalidTime"],
     ["the year 9999", buildVevent("DTEND:99991231T000000Z"), "invalidTime"],
     ["no start", buildVevent("DTSTART:"), "invalidTime"],
