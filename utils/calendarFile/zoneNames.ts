@@ -1,7 +1,8 @@
 // The default zone of each Windows name in windowsZones of Unicode CLDR 48. © Unicode, Inc., Unicode License v3.
 import windowsZones from "@/assets/data/windowsZones.json";
 import { SECOND_MS } from "@/constants/time";
-import { getZoneOffset, isValidTimeZone } from "@/utils/timeZones";
+import { isValidTimeZone } from "@/utils/timeZones";
+import { getFixedZone, listQuarterInstants, findZoneWithOffsets } from "@/utils/zoneOffsets";
 
 import { getDefinedOffset, type ZoneDefinition } from "./zoneDefinitions";
 
@@ -9,17 +10,6 @@ const ZONES_BY_WINDOWS_NAME = new Map(Object.entries(windowsZones).map(([name, z
 const WHOLE_HOUR_OFFSET_PATTERN = /^(?:GMT|UTC) ?([+-]\d\d?)(?::?00)?$/i;
 /** Late enough that only the rules which are in force today apply to it. */
 const FUTURE_YEAR = 2090;
-const QUARTER_START_MONTHS = [0, 3, 6, 9];
-
-/** The sign in the name of such a zone is the opposite of its offset. */
-function getFixedZone(offsetHours: number): string {
-    return `Etc/GMT${offsetHours > 0 ? "-" : "+"}${Math.abs(offsetHours)}`;
-}
-
-const CANDIDATE_ZONES = [
-    ...Array.from({ length: 27 }, (_, index) => getFixedZone(index - 12)),
-    ...Object.values(windowsZones),
-];
 
 /** Returns the IANA zone that `tzid` names without ambiguity. An abbreviation such as "CST" names several. */
 export function findNamedZone(tzid: string): string | undefined {
@@ -44,7 +34,7 @@ export function findOffsetZone(tzid: string): string | undefined {
 function listProbeInstants(definition: ZoneDefinition, year: number): number[] {
     const transitions = definition.filter(({ instant }) => new Date(instant).getUTCFullYear() === year);
     return [
-        ...QUARTER_START_MONTHS.map((month) => Date.UTC(year, month, 15)),
+        ...listQuarterInstants(year),
         ...transitions.flatMap(({ instant }) => [instant - SECOND_MS, instant + SECOND_MS]),
     ];
 }
@@ -66,14 +56,10 @@ export function findEquivalentZone(
             instant,
             offset: getDefinedOffset(definition, instant),
         }));
-        return [preferredZone, ...CANDIDATE_ZONES].find(
-            (zone) =>
-                isValidTimeZone(zone) &&
-                samples.every(({ instant, offset }) => getZoneOffset(instant, zone) === offset),
-        );
+        return findZoneWithOffsets(samples, [preferredZone]);
     }
 
-    const hasCurrentRules = futureProbes.length > QUARTER_START_MONTHS.length;
+    const hasCurrentRules = futureProbes.length > listQuarterInstants(FUTURE_YEAR).length;
     return (
         findAgreeingZone([...futureProbes, ...firstYearProbes]) ??
         (hasCurrentRules ? findAgreeingZone(futureProbes) : undefined) ??
