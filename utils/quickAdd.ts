@@ -39,6 +39,8 @@ const CATEGORY_PATTERNS: [RegExp, EventCategory][] = [
 const CHINESE_DURATION_PATTERN =
     /(?<![\d.:：个十])(?:\d{1,3}|[半一两三四五六七八九])个?(?:小时|分钟)(?![之以过]?[后内])/;
 const TRAILING_PREPOSITION_PATTERN = /(?:\b(?:on|at|by|from)(?: the)?|[在于])\s*$/i;
+/** "On" and "at" never introduce these words, so in "Sign on tomorrow" the "on" belongs to the title. */
+const BARE_DAY_PATTERN = /\b(?:on|at) (?:today|tonight|tomorrow)$/i;
 const ALL_DAY_PATTERN = /\ball[ -]day\b|全天/i;
 const OUTER_PUNCTUATION_PATTERN = /^[\s,，、:：–-]+|[\s,，、:：@–-]+$/g;
 
@@ -58,7 +60,9 @@ interface Extraction<Value> {
 
 function removePhrases(text: string, phrases: DatePhrase[]): string {
     return phrases.reduceRight((remainingText, phrase) => {
-        const prefix = remainingText.slice(0, phrase.index).replace(TRAILING_PREPOSITION_PATTERN, "");
+        const precedingText = remainingText.slice(0, phrase.index);
+        const keepsPreposition = BARE_DAY_PATTERN.test(precedingText + phrase.text.split(" ")[0]);
+        const prefix = keepsPreposition ? precedingText : precedingText.replace(TRAILING_PREPOSITION_PATTERN, "");
         return `${prefix} ${remainingText.slice(phrase.index + phrase.text.length)}`;
     }, text);
 }

@@ -1,3 +1,4 @@
+const END_OF_WORKDAY = "17:00";
 const QUARTER_HOUR_MINUTES: Record<string, number> = { 一: 15, 三: 45 };
 
 /** Text that belongs to the title, but that Chrono would read as part of a date or time. */
@@ -16,11 +17,19 @@ const TITLE_TEXT_PATTERNS = [
 
 /** Rewrites `text` into the forms that Chrono reads. */
 export function normalizeEntry(text: string): string {
-    return text
-        .replace(/[０-９]/g, (digit) => digit.normalize("NFKC"))
-        .replace(/\s+/g, " ")
-        .replace(/点([一三])刻/g, (_, numeral) => `点${QUARTER_HOUR_MINUTES[numeral]}分`)
-        .replace(/(\d+月)(\d+)[日号]?[到至~-](\d+[日号])/g, "$1$2日到$1$3");
+    return (
+        text
+            .replace(/[０-９]/g, (digit) => digit.normalize("NFKC"))
+            .replace(/\s+/g, " ")
+            // "At 1530" is a time, but "at 1530 Main Street" is an address.
+            .replace(/(?<=\b[Aa]t )([01]\d|2[0-3])([0-5]\d)\b(?! [A-Z][a-z]+\b(?<!day|morrow))/g, "$1:$2")
+            // "9h30" is a time of day, whereas "1h30" and "for 7h30" are durations.
+            .replace(/(?<!\bfor )\b(0\d|[6-9]|1\d|2[0-3])h([0-5]\d)\b/gi, "$1:$2")
+            .replace(/\b(\d\d?)h([0-5]\d)\b/gi, (_, hours, minutes) => `${Number(hours) * 60 + Number(minutes)} min`)
+            .replace(/(?<=\b(?:by|at|tomorrow|\w+day) )EOD\b/gi, END_OF_WORKDAY)
+            .replace(/点([一三])刻/g, (_, numeral) => `点${QUARTER_HOUR_MINUTES[numeral]}分`)
+            .replace(/(\d+月)(\d+)[日号]?[到至~-](\d+[日号])/g, "$1$2日到$1$3")
+    );
 }
 
 /** Replaces each match of TITLE_TEXT_PATTERNS. The result has the length of `text`, so indexes apply to both. */
