@@ -51,10 +51,7 @@ export function ListRow({
     );
     if (!onPress) return content;
     return (
-        <Touchable
-            aria-label={value ? `${label}, ${value}` : label}
-            accessibilityHint={caption}
-            onPress={() => onPress()}>
+        <Touchable aria-label={[label, value, caption].filter(Boolean).join(", ")} onPress={() => onPress()}>
             {content}
         </Touchable>
     );
