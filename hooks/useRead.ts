@@ -76,18 +76,19 @@ export function usePagedRead<Row>(
     readPage: (services: Services, page: Page) => Promise<Row[]>,
 ): PagedQuery<Row> {
     const services = useServices();
+    const isEnabled = useEnabledInFront();
     const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
         queryKey,
         queryFn: ({ pageParam }) => readPage(services, { offset: pageParam, limit: PAGE_SIZE }),
         initialPageParam: 0,
         getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined),
         placeholderData: keepPreviousData,
-        enabled: useEnabledInFront(),
+        enabled: isEnabled,
     });
     const rows = useMemo(() => data?.pages.flat(), [data]);
 
     function loadNextPage(): void {
-        if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+        if (hasNextPage && isEnabled()) void fetchNextPage({ cancelRefetch: false });
     }
 
     return { data: rows, isError, refetch, hasNextPage, loadNextPage };
