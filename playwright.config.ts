@@ -27,7 +27,7 @@ export default defineConfig({
     projects: [
         { name: "flows", testDir: "e2e/flows" },
         { name: "accessibility", testDir: "e2e/scenes" },
-        { name: "bench", testDir: "bench" },
+        { name: "bench", testDir: "bench", timeout: 900_000, workers: 1 },
         createScreenshotProject("en", {}),
         createScreenshotProject("zh", { locale: "zh-CN" }),
         createScreenshotProject("small", { viewport: { width: 320, height: 568 }, locale: "en-US" }),
