@@ -13,7 +13,8 @@ const PAGE_SIZE = 150;
 
 /** An event made in the app is exported with its id as its UID. */
 function matchUids(uids: string[]): SQL | undefined {
-    return or(inArray(events.uid, uids), inArray(events.id, uids), inArray(events.seriesId, uids));
+    const uidList = sql`(select value from json_each(${JSON.stringify(uids)}))`;
+    return or(inArray(events.uid, uidList), inArray(events.id, uidList), inArray(events.seriesId, uidList));
 }
 
 async function selectWithStatuses(db: Executor, eventList: CalendarEvent[]): Promise<ExpandableEvent[]> {
