@@ -77,7 +77,7 @@ test.each([
     await pressButton(buttonName);
 
     await pressButton("Linked event, None");
-    await pressButton("Roadmap review, Meeting");
+    await pressButton(/^Roadmap review, Meeting, Today/);
     await pressButton("Save");
 
     expect(screen.getByRole("button", { name: `Edit ${expected}` })).toHaveTextContent(/Today · 10:00/);

@@ -7,7 +7,7 @@ test("a vacation checklist with a calendar event is exported as a text file", as
     await app.openRoute("/handover");
     await app.loadSampleData();
     await app.pressButton("Start a checklist");
-    await app.pressButton("Vacation handover");
+    await app.pressRow("Vacation handover");
     await app.fillFields({ Title: "Ski trip / Alps" });
     await app.getControl("checkbox", "Roadmap review").click();
     await app.pressButton("Save");

@@ -29,7 +29,7 @@ defineScenes("frogs", async (app, captureScene) => {
     await captureScene("frogs-link");
 
     await app
-        .getControl("button", new RegExp(`, ${t("events.categories.project")}$`))
+        .getControl("button", new RegExp(`, ${t("events.categories.project")}, `))
         .first()
         .click();
     await captureScene("frogs-editor");

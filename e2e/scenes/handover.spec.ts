@@ -11,7 +11,7 @@ defineScenes("handover checklists", async (app, captureScene) => {
     await app.pressButton(t("handover.start"));
     await captureScene("handover-start");
 
-    await app.pressButton(t("handover.builtInTitles.vacation"));
+    await app.pressRow(t("handover.builtInTitles.vacation"));
     await captureScene("handover-vacation");
 
     await app.pressButton(t("common.back"));
@@ -49,11 +49,11 @@ defineScenes("handover templates", async (app, captureScene) => {
     await captureScene("handover-templates");
 
     await app.pressButton(app.t("handover.templates.add"));
-    await app.pressButton(app.t("handover.builtInTitles.project"));
+    await app.pressRow(app.t("handover.builtInTitles.project"));
     await captureScene("handover-template-new");
     await app.pressButton(app.t("common.back"));
 
-    await app.pressButton("Small project");
+    await app.pressRow("Small project");
     await captureScene("handover-template-editor");
 
     await app.pressButton(app.t("handover.items.add"));

@@ -43,9 +43,9 @@ export class AppDriver {
         }
     }
 
-    /** Presses a button that shares a file, and returns the path of the download. */
+    /** Presses a button or row that shares a file, and returns the path of the download. */
     async downloadFile(buttonName: string) {
-        const [download] = await Promise.all([this.page.waitForEvent("download"), this.pressButton(buttonName)]);
+        const [download] = await Promise.all([this.page.waitForEvent("download"), this.pressRow(buttonName)]);
         return download.path();
     }
 
