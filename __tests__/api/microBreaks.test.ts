@@ -45,6 +45,15 @@ describe("scheduling", () => {
         expect(listFridayTimes(services)).toEqual(["09:30", "11:00", "11:30"]);
     });
 
+    test("the next break skips the meetings of several days", async () => {
+        const services = await enableBreaks();
+        const meetingTimes = { start: "2027-03-12T09:00", end: "2027-03-12T12:00" };
+
+        await saveEvent(services, buildEvent({ ...meetingTimes, recurrenceRule: "FREQ=DAILY;COUNT=5" }));
+
+        expect(await getNextBreak(services)).toMatchObject({ at: "2027-03-17T09:30:00.000Z" });
+    });
+
     test("an occurrence of a repeating meeting suppresses breaks", async () => {
         const services = await enableBreaks();
 

@@ -68,6 +68,17 @@ test("the frogs of the previous day disappear at midnight", async () => {
     expect(screen.queryByText("Send the budget draft")).not.toBeOnTheScreen();
 });
 
+test("Home shows the new day after it was covered at midnight", async () => {
+    const services = await renderPlannedDay();
+    await saveFrog(services, buildFrog({ period: "day", periodKey: "2027-03-13", text: "Book the venue" }));
+    await pressButton("Settings");
+    await advanceTime(services, 15 * HOUR_MS);
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Book the venue")).toBeOnTheScreen();
+});
+
 test("a tile's caption shows a change after going back", async () => {
     await renderApp();
     await pressButton("Meeting cost");

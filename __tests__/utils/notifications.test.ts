@@ -1,5 +1,7 @@
+import fc from "fast-check";
+
 import { I18N_INSTANCES } from "@/utils/i18n";
-import { limitNotifications } from "@/utils/notifications";
+import { countMicroBreakSlots, limitNotifications } from "@/utils/notifications";
 
 const { t } = I18N_INSTANCES.en;
 
@@ -44,4 +46,18 @@ test("the request to open the app fires in place of the first omitted notificati
         { id: "event-1" },
         { title: "Keep your reminders coming", fireAt: "2027-03-01T02:00:00.000Z" },
     ]);
+});
+
+test("micro-breaks beyond their slots and one more do not change the selection", () => {
+    const allBreaks = buildHourlyNotifications("microBreak", 60, "2027-03-01T00:30Z");
+    fc.assert(
+        fc.property(fc.nat(60), fc.nat(50), (eventCount, limit) => {
+            const events = buildHourlyNotifications("event", eventCount, "2027-03-01T00:00Z");
+            const firstBreaks = allBreaks.slice(0, countMicroBreakSlots(limit, eventCount) + 1);
+
+            expect(limitNotifications([...events, ...firstBreaks], limit, t)).toEqual(
+                limitNotifications([...events, ...allBreaks], limit, t),
+            );
+        }),
+    );
 });
