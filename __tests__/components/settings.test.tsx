@@ -28,6 +28,17 @@ test("the dark theme changes the text colour", async () => {
     expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({ color: "#FFFFFF" });
 });
 
+test.each([
+    ["Default currency, USD", "US Dollar"],
+    ["Home country, United States", "United States"],
+])("the list behind %j starts with the selection", async (rowLabel, optionLabel) => {
+    await renderApp("/settings");
+
+    await pressButton(rowLabel);
+
+    expect(screen.getAllByRole("radio")[0]).toHaveAccessibleName(optionLabel);
+});
+
 test("selecting a currency moves the home country to one that uses it", async () => {
     await renderApp("/settings");
 

@@ -1,29 +1,16 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { countryCodes, CountryList } from "react-native-country-codes-picker";
 
 import { usePreferences } from "@/contexts/preferences";
 import { getCountry, getCountryName, searchCountries } from "@/utils/countries";
 
 import { type CodeListProps, CodePickerRow, type CodeRowProps } from "./CodePickerRow";
-import { OptionRow } from "./OptionRow";
 
 const LIBRARY_COUNTRY_CODES = new Set(countryCodes.map(({ code }) => code));
 
-function CountryOptions({ codes, selectedCode, onSelect }: CodeListProps): ReactElement {
-    const { language } = usePreferences();
-
-    function renderOption(code: string): ReactElement {
-        return (
-            <OptionRow
-                key={code}
-                label={getCountryName(code, language)}
-                detail={getCountry(code).currency}
-                isSelected={code === selectedCode}
-                onPress={() => onSelect(code)}
-            />
-        );
-    }
-
+function CountryOptions({ codes, renderOption }: CodeListProps): ReactElement {
+    // The library lacks Curaçao and Kosovo.
+    const unlistedCodes = codes.filter((code) => !LIBRARY_COUNTRY_CODES.has(code));
     return (
         <CountryList
             // CountryList ignores changes of showOnly, so a new key remounts it.
@@ -31,8 +18,13 @@ function CountryOptions({ codes, selectedCode, onSelect }: CodeListProps): React
             lang="en"
             showOnly={codes}
             itemTemplate={({ item }) => renderOption(item.code)}
-            // The library lacks Curaçao and Kosovo.
-            ListFooterComponent={<>{codes.filter((code) => !LIBRARY_COUNTRY_CODES.has(code)).map(renderOption)}</>}
+            ListFooterComponent={
+                <>
+                    {unlistedCodes.map((code) => (
+                        <Fragment key={code}>{renderOption(code)}</Fragment>
+                    ))}
+                </>
+            }
         />
     );
 }
@@ -44,6 +36,7 @@ export function CountryRow(rowProps: CodeRowProps): ReactElement {
             {...rowProps}
             selectedLabel={getCountryName(rowProps.selectedCode, language)}
             findCodes={searchCountries}
+            describeCode={(code) => ({ label: getCountryName(code, language), detail: getCountry(code).currency })}
             listComponent={CountryOptions}
         />
     );

@@ -5,32 +5,19 @@ import { usePreferences } from "@/contexts/preferences";
 import { getCurrencyName, searchCurrencies } from "@/utils/countries";
 
 import { type CodeListProps, CodePickerRow, type CodeRowProps } from "./CodePickerRow";
-import { OptionRow } from "./OptionRow";
 
-function CurrencyOptions({ codes, selectedCode, onSelect }: CodeListProps): ReactElement {
-    const { language } = usePreferences();
-    return (
-        <List
-            data={codes}
-            keyExtractor={(code) => code}
-            renderItem={({ item: code }) => (
-                <OptionRow
-                    label={getCurrencyName(code, language)}
-                    detail={code}
-                    isSelected={code === selectedCode}
-                    onPress={() => onSelect(code)}
-                />
-            )}
-        />
-    );
+function CurrencyOptions({ codes, renderOption }: CodeListProps): ReactElement {
+    return <List data={codes} keyExtractor={(code) => code} renderItem={({ item }) => renderOption(item)} />;
 }
 
 export function CurrencyRow(rowProps: CodeRowProps): ReactElement {
+    const { language } = usePreferences();
     return (
         <CodePickerRow
             {...rowProps}
             selectedLabel={rowProps.selectedCode}
             findCodes={searchCurrencies}
+            describeCode={(code) => ({ label: getCurrencyName(code, language), detail: code })}
             listComponent={CurrencyOptions}
         />
     );
