@@ -20,7 +20,6 @@ export function ReviewRangeFields({ selection, days, onChange }: ReviewRangeFiel
     return (
         <Column gap="xs">
             <SingleSelectChips
-                scrolls
                 values={REVIEW_PRESETS}
                 selectedValue={typeof selection === "string" ? selection : undefined}
                 getLabel={(preset) => t(`achievements.review.presets.${preset}`)}

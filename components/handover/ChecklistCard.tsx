@@ -31,13 +31,15 @@ export const ChecklistCard = memo(function ChecklistCard({ checklist }: { checkl
                 <Row gap="md">
                     <TypeIcon size={ICON_SIZE.lg} color={colors.accentText} />
                     <Column grows>
-                        <AppText variant="title" numberOfLines={2}>
-                            {title}
-                        </AppText>
+                        <Row gap="md" align="baseline">
+                            <AppText variant="title" numberOfLines={2} style={styles.title}>
+                                {title}
+                            </AppText>
+                            {!hasLargeText && fraction}
+                        </Row>
                         <AppText variant="caption">{describeChecklist(checklist, t, formatter)}</AppText>
                         {hasLargeText && fraction}
                     </Column>
-                    {!hasLargeText && fraction}
                 </Row>
                 <ProgressBar progress={doneCount / Math.max(1, itemCount)} />
             </Card>
@@ -47,4 +49,5 @@ export const ChecklistCard = memo(function ChecklistCard({ checklist }: { checkl
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.md, paddingBottom: SPACING.lg },
+    title: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { applyOpacity } from "@/constants/colors";
 import { CONTROL_HEIGHT, GUTTER, ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
+import { usePreferences } from "@/contexts/preferences";
 import { useColors } from "@/hooks/useColors";
 
 function ToastBody({
@@ -22,6 +23,7 @@ function ToastBody({
 }: ToastConfigParams<{ onUndo?: () => void }>): ReactElement | null {
     const { t } = useTranslation();
     const colors = useColors();
+    const { colorScheme } = usePreferences();
     // The library keeps a hidden toast mounted off screen, where a screen reader would still reach its button.
     if (!isVisible) return null;
 
@@ -36,6 +38,8 @@ function ToastBody({
             style={[
                 styles.toast,
                 { backgroundColor: colors.card, boxShadow: `0 4px 20px ${applyOpacity(colors.shadow, 0.22)}` },
+                // A shadow does not separate the toast from the dark cards beneath it.
+                colorScheme === "dark" && { borderWidth: 1, borderColor: colors.outline },
             ]}>
             {type === "error" && <WarningCircleIcon size={ICON_SIZE.md} color={colors.error} />}
             <AppText variant="label" style={styles.message}>
