@@ -5,6 +5,7 @@ import { DateTimeRow } from "@/components/inputs/DateTimeRow";
 import { DividedGroup } from "@/components/ui/Divider";
 import { Column } from "@/components/ui/Flex";
 import { SingleSelectChips } from "@/components/ui/SingleSelectChips";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { getDayKey, parseDayKey } from "@/utils/periods";
 import { REVIEW_PRESETS, type ReviewDays, type ReviewPreset } from "@/utils/review";
 
@@ -17,9 +18,11 @@ interface ReviewRangeFieldsProps {
 
 export function ReviewRangeFields({ selection, days, onChange }: ReviewRangeFieldsProps): ReactElement {
     const { t } = useTranslation();
+    const isCompact = useIsCompact();
     return (
         <Column gap="xs">
             <SingleSelectChips
+                scrolls={!isCompact}
                 values={REVIEW_PRESETS}
                 selectedValue={typeof selection === "string" ? selection : undefined}
                 getLabel={(preset) => t(`achievements.review.presets.${preset}`)}
