@@ -62,3 +62,12 @@ export function applyOpacity(hexColor: string, opacity: number): string {
     const alpha = Math.round(opacity * 255);
     return hexColor + alpha.toString(16).padStart(2, "0");
 }
+
+/** Returns the opaque colour that a six-digit `hexColor` with `opacity` gives on `backgroundHexColor`. */
+export function blendColors(hexColor: string, backgroundHexColor: string, opacity: number): string {
+    const channels = [1, 3, 5].map((index) => {
+        const readChannel = (color: string): number => parseInt(color.slice(index, index + 2), 16);
+        return Math.round(readChannel(hexColor) * opacity + readChannel(backgroundHexColor) * (1 - opacity));
+    });
+    return `rgb(${channels.join()})`;
+}

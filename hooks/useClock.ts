@@ -1,8 +1,8 @@
+import { startOfDay } from "date-fns/startOfDay";
 import { useMemo, useSyncExternalStore } from "react";
 
 import { MINUTE_MS, SECOND_MS } from "@/constants/time";
 import { useServices } from "@/contexts/services";
-import { getPeriodRange } from "@/utils/periods";
 
 const POLL_INTERVAL_MS = 250;
 
@@ -27,7 +27,7 @@ export function useClockValue<Value extends string | number | boolean>(selectVal
 
 /** Returns the first instant of the current local day. */
 export function useToday(): Date {
-    const timestamp = useClockValue((now) => getPeriodRange("day", now).start.getTime());
+    const timestamp = useClockValue((now) => startOfDay(now).getTime());
     return useMemo(() => new Date(timestamp), [timestamp]);
 }
 

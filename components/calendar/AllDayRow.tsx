@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/layout";
+import { useToday } from "@/hooks/useClock";
 import { getOccurrenceId, getOccurrenceRange, type Occurrence } from "@/utils/events";
 import { type DateRange, listDays } from "@/utils/periods";
 import { layOutBars } from "@/utils/timelineLayout";
@@ -23,6 +24,7 @@ interface AllDayRowProps extends Pick<CalendarViewProps, "onOpen"> {
 
 export function AllDayRow({ range, occurrences, onOpen }: AllDayRowProps): ReactElement | null {
     const { t } = useTranslation();
+    const today = useToday();
     if (occurrences.length === 0) return null;
     const dayCount = listDays(range).length;
     const bars = layOutBars(occurrences, getOccurrenceRange, range);
@@ -36,10 +38,11 @@ export function AllDayRow({ range, occurrences, onOpen }: AllDayRowProps): React
                         <EventBlock
                             key={getOccurrenceId(item)}
                             occurrence={item}
+                            today={today}
                             top={laneIndex * LANE_HEIGHT}
                             height={LANE_HEIGHT}
                             leftRatio={start / dayCount}
-                            widthRatio={(end - start) / dayCount}
+                            rightRatio={1 - end / dayCount}
                             layout={dayCount === 1 ? "detailed" : "compact"}
                             onOpen={onOpen}
                         />

@@ -105,12 +105,15 @@ export function NarrowContent({ occurrence, height }: BlockContentProps): ReactE
     if (height < TWO_LINE_HEIGHT || containsChinese(occurrence.title)) {
         return <CompactContent occurrence={occurrence} height={height} />;
     }
+    const lineLength = height - SPACING.sm;
     return (
         <>
             <CategoryEdge occurrence={occurrence} />
-            <View style={[styles.rotated, { width: height - SPACING.sm }]}>
-                <BlockTitle occurrence={occurrence} numberOfLines={1} style={styles.smallTitle} />
-            </View>
+            <BlockTitle
+                occurrence={occurrence}
+                numberOfLines={1}
+                style={[styles.smallTitle, styles.rotated, { width: lineLength, maxWidth: lineLength }]}
+            />
         </>
     );
 }

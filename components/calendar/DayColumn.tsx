@@ -73,10 +73,11 @@ export function DayColumn({ day, occurrences, isOnlyColumn, onOpen, onCreate }: 
                 <EventBlock
                     key={getOccurrenceId(item)}
                     occurrence={item}
+                    today={today}
                     top={start * MINUTE_HEIGHT}
                     height={(end - start) * MINUTE_HEIGHT}
                     leftRatio={laneIndex / laneCount}
-                    widthRatio={1 / laneCount}
+                    rightRatio={1 - (laneIndex + 1) / laneCount}
                     layout={getLayout(laneCount)}
                     onOpen={onOpen}
                 />
