@@ -12,6 +12,7 @@ import type { Bookmark, BookmarkFilter, CategoryProgress, LearningProgress } fro
 
 import { createQueryKey } from "./queryKeys";
 import { type PagedQuery, usePagedRead, useRead } from "./useRead";
+import { type Toggle, useToggle } from "./useToggle";
 import { useUndoableDelete, useWrite, type Write } from "./useWrite";
 
 export function useBookmarks(filter: BookmarkFilter): PagedQuery<Bookmark> {
@@ -32,8 +33,11 @@ export function useSaveBookmark(onSuccess: (bookmark: Bookmark) => void): Write<
     return useWrite(saveBookmark, ["bookmarks"], onSuccess);
 }
 
-export function useSetBookmarkDone(): Write<Pick<Bookmark, "id" | "done">> {
-    return useWrite(setBookmarkDone, ["bookmarks"]);
+export function useBookmarkToggle({ id, done: isChecked }: Bookmark): Toggle {
+    return useToggle(
+        { recordId: id, isChecked, saveState: (services, done) => setBookmarkDone(services, { id, done }) },
+        ["bookmarks"],
+    );
 }
 
 export function useDeleteBookmark(): Write<string, Bookmark | undefined> {

@@ -6,13 +6,14 @@ import { deleteOccurrence, type DeletionTarget, type EventDeletion, restoreDelet
 import { getNextOccurrence, listOccurrences } from "@/api/events/occurrences";
 import { type OccurrenceEdit, saveEvent, saveOccurrence } from "@/api/events/save";
 import type { CategoriesByDay } from "@/utils/categoriesByDay";
-import type { CalendarEvent, Occurrence, OccurrenceFilter } from "@/utils/events";
+import { getOccurrenceId, type CalendarEvent, type Occurrence, type OccurrenceFilter } from "@/utils/events";
 import type { DateRange } from "@/utils/periods";
 
 import { createQueryKey, type Resource } from "./queryKeys";
 import { hideToast } from "./toasts";
 import { useCurrentMinute } from "./useClock";
 import { useRead } from "./useRead";
+import { type Toggle, useToggle } from "./useToggle";
 import { useUndoableDelete, useWrite, type Write } from "./useWrite";
 
 /** A write to an event also changes the records that are linked to it. */
@@ -51,6 +52,18 @@ export function useSaveOccurrence(): Write<OccurrenceEdit> {
 
 export function useSetOccurrenceCompleted(): Write<OccurrenceCompletion> {
     return useWrite(setOccurrenceCompleted, CHANGED_RESOURCES);
+}
+
+export function useOccurrenceToggle(occurrence: Occurrence): Toggle {
+    const { eventId, occurrenceKey } = occurrence;
+    return useToggle(
+        {
+            recordId: getOccurrenceId(occurrence),
+            isChecked: occurrence.completed,
+            saveState: (services, completed) => setOccurrenceCompleted(services, { eventId, occurrenceKey, completed }),
+        },
+        CHANGED_RESOURCES,
+    );
 }
 
 export function useDeleteOccurrence(): Write<DeletionTarget, EventDeletion | undefined> {

@@ -4,7 +4,6 @@ import {
     carryOverFrog,
     deleteFrog,
     type FrogCarryOver,
-    type FrogCompletion,
     getLinkedOccurrence,
     listFrogs,
     restoreFrog,
@@ -16,6 +15,7 @@ import type { EventLink, Frog, FrogPeriod } from "@/utils/frogs";
 
 import { createQueryKey } from "./queryKeys";
 import { useRead } from "./useRead";
+import { type Toggle, useToggle } from "./useToggle";
 import { useUndoableDelete, useWrite, type Write } from "./useWrite";
 
 /** Depends on "events" because completing or deleting an event changes the frogs linked to it. */
@@ -35,8 +35,11 @@ export function useSaveFrog(): Write<Frog, Frog> {
     return useWrite(saveFrog, ["frogs"]);
 }
 
-export function useSetFrogDone(): Write<FrogCompletion> {
-    return useWrite(setFrogDone, ["frogs", "events"]);
+export function useFrogToggle({ id, done: isChecked }: Frog): Toggle {
+    return useToggle({ recordId: id, isChecked, saveState: (services, done) => setFrogDone(services, { id, done }) }, [
+        "frogs",
+        "events",
+    ]);
 }
 
 export function useCarryOverFrog(): Write<FrogCarryOver> {

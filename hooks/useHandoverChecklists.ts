@@ -17,6 +17,7 @@ import type { VacationEvent } from "@/utils/handoverEvents";
 
 import { createQueryKey } from "./queryKeys";
 import { type PagedQuery, usePagedRead, useRead } from "./useRead";
+import { type Toggle, useToggle } from "./useToggle";
 import { useUndoableDelete, useWrite, type Write } from "./useWrite";
 
 export function useChecklists(): PagedQuery<ChecklistSummary> {
@@ -53,6 +54,17 @@ export function useDeleteChecklist(): Write<string, HandoverChecklist | undefine
 
 export function useSaveChecklistItem(): Write<IndexedItem> {
     return useWrite(saveChecklistItem, ["handoverChecklists"]);
+}
+
+export function useChecklistItemToggle({ checklistId, item, index }: IndexedItem): Toggle {
+    return useToggle(
+        {
+            recordId: item.id,
+            isChecked: item.done,
+            saveState: (services, done) => saveChecklistItem(services, { checklistId, item: { ...item, done }, index }),
+        },
+        ["handoverChecklists"],
+    );
 }
 
 export function useDeleteChecklistItem(): Write<ItemReference, IndexedItem | undefined> {

@@ -33,6 +33,26 @@ test.each([
     expect(screen.getByRole("button", { name: "Add a bookmark" })).toBeOnTheScreen();
 });
 
+describe("ticking", () => {
+    test("the checkbox changes while the database is still busy", async () => {
+        const services = await renderWithBookmarks();
+        void services.database.read(() => new Promise(() => undefined));
+
+        await pressControl("checkbox", "Search basics");
+
+        expect(screen.getByRole("checkbox", { name: "Search basics" })).toBeChecked();
+    });
+
+    test("the checkbox changes back if the write fails", async () => {
+        const services = await renderWithBookmarks();
+        services.connection.failingStatements = /^update/;
+
+        await pressControl("checkbox", "Search basics");
+
+        expect(screen.getByRole("checkbox", { name: "Search basics" })).not.toBeChecked();
+    });
+});
+
 describe("links", () => {
     test("a link typed without a scheme opens as https", async () => {
         const services = await renderApp("/learning");

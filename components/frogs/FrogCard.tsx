@@ -6,16 +6,15 @@ import { StyleSheet } from "react-native";
 
 import { SaveAchievementButton } from "@/components/achievements/SaveAchievementButton";
 import { Card } from "@/components/ui/Card";
-import { Checkbox } from "@/components/ui/Checkbox";
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { TaskTitle } from "@/components/ui/TaskTitle";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
-import { useSetFrogDone } from "@/hooks/useFrogs";
 import type { Frog } from "@/utils/frogs";
 import { getDayKey } from "@/utils/periods";
 
+import { FrogCheckbox } from "./FrogCheckbox";
 import { LinkedEventCaption } from "./LinkedEventCaption";
 
 interface FrogCardProps {
@@ -27,16 +26,11 @@ interface FrogCardProps {
 
 export function FrogCard({ frog, date, onEdit }: FrogCardProps): ReactElement {
     const { t } = useTranslation();
-    const setFrogDone = useSetFrogDone();
     const { id, text, done } = frog;
     return (
         <Card style={styles.card}>
             <Row gap="md">
-                <Checkbox
-                    label={text}
-                    isChecked={done}
-                    onChange={(isChecked) => setFrogDone.mutate({ id, done: isChecked })}
-                />
+                <FrogCheckbox frog={frog} />
                 <Touchable aria-label={t("frogs.edit", { text })} onPress={() => onEdit()} style={styles.text}>
                     <TaskTitle isDone={done}>{text}</TaskTitle>
                     <LinkedEventCaption link={frog} />

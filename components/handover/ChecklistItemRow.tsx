@@ -11,11 +11,11 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useChecklistItemToggle } from "@/hooks/useHandoverChecklists";
 import { createExcerpt } from "@/utils/excerpt";
 import { getDayKey, parseDayKey } from "@/utils/periods";
 
 interface ChecklistItemRowProps extends IndexedItem {
-    onSave: (item: IndexedItem) => void;
     onEdit: (item: IndexedItem) => void;
 }
 
@@ -23,12 +23,12 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
     checklistId,
     item,
     index,
-    onSave,
     onEdit,
 }: ChecklistItemRowProps): ReactElement {
     const { t } = useTranslation();
     const { formatDay } = useFormatter();
     const today = useToday();
+    const toggle = useChecklistItemToggle({ checklistId, item, index });
     const { text, done, owner, dueDate, note } = item;
     const isOverdue = !done && dueDate !== null && dueDate < getDayKey(today);
     const dueText =
@@ -39,11 +39,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
     const assignment = [owner, dueText].filter(Boolean).join(" · ");
     return (
         <Row gap="md">
-            <Checkbox
-                label={text}
-                isChecked={done}
-                onChange={(isChecked) => onSave({ checklistId, item: { ...item, done: isChecked }, index })}
-            />
+            <Checkbox label={text} {...toggle} />
             <Touchable
                 accessibilityHint={t("handover.items.editTitle")}
                 onPress={() => onEdit({ checklistId, item, index })}

@@ -44,13 +44,7 @@ function ChecklistDetail({ checklist }: { checklist: HandoverChecklist }): React
                 data={items}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item, index }) => (
-                    <ChecklistItemRow
-                        checklistId={checklistId}
-                        item={item}
-                        index={index}
-                        onSave={saveItem}
-                        onEdit={setEditedItem}
-                    />
+                    <ChecklistItemRow checklistId={checklistId} item={item} index={index} onEdit={setEditedItem} />
                 )}
                 ItemSeparatorComponent={Divider}
                 ListHeaderComponent={

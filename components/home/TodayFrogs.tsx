@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Checkbox } from "@/components/ui/Checkbox";
+import { FrogCheckbox } from "@/components/frogs/FrogCheckbox";
 import { Column, Row } from "@/components/ui/Flex";
 import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
@@ -11,7 +11,7 @@ import { TaskTitle } from "@/components/ui/TaskTitle";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
-import { useFrogs, useSetFrogDone } from "@/hooks/useFrogs";
+import { useFrogs } from "@/hooks/useFrogs";
 import { FROG_SLOTS } from "@/utils/frogs";
 import { getDayKey } from "@/utils/periods";
 
@@ -20,7 +20,6 @@ import { AddPrompt } from "./AddPrompt";
 export function TodayFrogs(): ReactElement {
     const { t } = useTranslation();
     const frogsQuery = useFrogs("day", getDayKey(useToday()));
-    const setFrogDone = useSetFrogDone();
     return (
         <Column>
             <Section title={t("home.frogs.title")} />
@@ -29,11 +28,7 @@ export function TodayFrogs(): ReactElement {
                     <>
                         {frogs.map((frog) => (
                             <Row key={frog.id} gap="md">
-                                <Checkbox
-                                    label={frog.text}
-                                    isChecked={frog.done}
-                                    onChange={(done) => setFrogDone.mutate({ id: frog.id, done })}
-                                />
+                                <FrogCheckbox frog={frog} />
                                 <Touchable onPress={() => router.navigate("/frogs")} style={styles.title}>
                                     <TaskTitle variant="body" isDone={frog.done} numberOfLines={2}>
                                         {frog.text}

@@ -9,7 +9,7 @@ import { Row } from "@/components/ui/Flex";
 import { TaskTitle } from "@/components/ui/TaskTitle";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
-import { useSetBookmarkDone } from "@/hooks/useBookmarks";
+import { useBookmarkToggle } from "@/hooks/useBookmarks";
 import { type Bookmark, getSiteName } from "@/utils/bookmarks";
 
 import { OpenLinkButton } from "./OpenLinkButton";
@@ -21,18 +21,14 @@ interface BookmarkCardProps {
 
 export const BookmarkCard = memo(function BookmarkCard({ bookmark, onEdit }: BookmarkCardProps): ReactElement {
     const { t } = useTranslation();
-    const setBookmarkDone = useSetBookmarkDone();
-    const { id, title, url } = bookmark;
+    const toggle = useBookmarkToggle(bookmark);
+    const { title, url } = bookmark;
     const categoryLabel = t(`learning.categories.${bookmark.category}`);
     const caption = url ? `${categoryLabel} · ${getSiteName(url)}` : categoryLabel;
     return (
         <Card style={styles.card}>
             <Row gap="md">
-                <Checkbox
-                    label={title}
-                    isChecked={bookmark.done}
-                    onChange={(done) => setBookmarkDone.mutate({ id, done })}
-                />
+                <Checkbox label={title} {...toggle} />
                 <Touchable
                     aria-label={title}
                     accessibilityHint={caption}
