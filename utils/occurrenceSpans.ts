@@ -2,7 +2,7 @@ import type { Occurrence } from "./events";
 import { getEndOffset } from "./eventTimes";
 import type { SeriesExpansion } from "./recurrence";
 
-/** An occurrence reduced to what the month grid and statistics count. They cover thousands, so its times are numbers. */
+/** An occurrence reduced to what the month grid and statistics count. They read thousands, so times are numbers. */
 export interface OccurrenceSpan extends Pick<Occurrence, "category" | "allDay" | "completed"> {
     /** An event time. */
     start: number;

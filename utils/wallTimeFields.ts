@@ -2,7 +2,7 @@ import { DAY_MS } from "@/constants/time";
 
 /**
  * Returns the wall time of `[year, month, day, hour, minute, second]`, or NaN if a field is missing or out of range.
- * 24:00:00 is the end of the day. Date.parse cannot validate them, because Hermes carries any excess into the next field.
+ * 24:00:00 is the end of the day. Date.parse cannot validate them: Hermes carries an excess into the next field.
  */
 export function parseWallTimeFields(fields: (string | undefined)[]): number {
     const [year = NaN, month = NaN, day = NaN, hour = NaN, minute = NaN, second = NaN] = fields.map(Number);

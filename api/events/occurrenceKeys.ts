@@ -6,7 +6,7 @@ import { listSearchRanges } from "@/utils/eventTimes";
 import { toSeriesOccurrences } from "@/utils/recurrence";
 
 import { selectSeriesExpansions } from "./expansions";
-import { type SeriesSummary } from "./summaries";
+import type { SeriesSummary } from "./summaries";
 
 /** Returns the earliest `limit` keys among the occurrences of `series` that have not been deleted. */
 export async function selectFirstOccurrenceKeys(db: Executor, series: SeriesSummary, limit: number): Promise<string[]> {

@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { toRangeValues } from "@/api/database/queries";
 import { DAY_MS } from "@/constants/time";
@@ -13,13 +13,17 @@ import type { DateRange } from "@/utils/periods";
 const MARGIN_MS = DAY_MS;
 const LATEST_START = sql.placeholder("latestStart");
 
-/** Joins one condition per duration class, which receives the earliest start from which that class reaches the range. */
-function matchDurationClasses(matchStart: (earliestStart: SQL) => SQL): SQL {
+/** Joins one condition per duration class, given the earliest start from which that class reaches the range. */
+function matchDurationClasses(matchStart: (earliestStart: Placeholder) => SQL): SQL {
     const conditions = DURATION_CLASS_DAYS.map((_, durationClass) => {
-        const earliestStart = sql`${sql.placeholder(`earliestStart${durationClass}`)}`;
+        const earliestStart = sql.placeholder(`earliestStart${durationClass}`);
         return sql`("durationClass" = ${durationClass} and ${matchStart(earliestStart)})`;
     });
     return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+function matchSingleStart(earliestStart: Placeholder): SQL {
+    return sql`"lastStart" is null and "start" between ${earliestStart} and ${LATEST_START}`;
 }
 
 const MATCHES_FILTER = sql`
@@ -28,7 +32,7 @@ const MATCHES_FILTER = sql`
 
 /** Matches the single events and overrides that overlap the range, and some near it. */
 export const IS_SINGLE_EVENT_NEAR_RANGE = sql`
-    ${matchDurationClasses((earliestStart) => sql`"lastStart" is null and "start" between ${earliestStart} and ${LATEST_START}`)}
+    ${matchDurationClasses(matchSingleStart)}
     and ("allDay" or ("end" >= ${sql.placeholder("rangeStart")} and "start" < ${sql.placeholder("rangeEnd")}))
     and ${MATCHES_FILTER}`;
 

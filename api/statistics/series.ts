@@ -9,26 +9,29 @@ import { pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
 import { type DateRange, getDayKey } from "@/utils/periods";
 import type { Series, SeriesStatistics } from "@/utils/statistics";
 
-const STARTS_IN_RANGE = sql`start >= rangeStart and start < rangeEnd`;
+/** One row for each `[rangeStart, rangeEnd, startDay, endDay]` in `bounds`. */
+const RANGES = sql`(
+    with ranges (rangeIndex, rangeStart, rangeEnd, startDay, endDay) as materialized (
+        select key, value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${sql.placeholder("bounds")})
+    )
+    select * from ranges
+)`;
 
-/** Selects the totals of each `[rangeStart, rangeEnd, startDay, endDay]` in `bounds`; each is one index range scan. */
+/** Each total is one index range scan. */
+const TOTALS = {
+    focusMin: sql<number>`(select total(actualMin) from ${pomodoroSessions}
+        where start >= rangeStart and start < rangeEnd and state = 'completed')`,
+    distractions: sql<number>`(select total(distractions) from ${pomodoroSessions}
+        where start >= rangeStart and start < rangeEnd)`,
+    achievements: sql<number>`(select count(*) from ${achievements} where date >= startDay and date < endDay)`,
+    learnedBookmarks: sql<number>`(select count(*) from ${bookmarks} where doneAt >= rangeStart and doneAt < rangeEnd)`,
+    breaks: sql<number>`(select count(*) from ${breakLogs} where at >= rangeStart and at < rangeEnd)`,
+};
+
 const getTotalsQuery = prepareQuery((db) =>
     db
-        .select({
-            focusMin: sql<number>`(select total(actualMin) from ${pomodoroSessions} where ${STARTS_IN_RANGE} and state = 'completed')`,
-            distractions: sql<number>`(select total(distractions) from ${pomodoroSessions} where ${STARTS_IN_RANGE})`,
-            achievements: sql<number>`(select count(*) from ${achievements} where date >= startDay and date < endDay)`,
-            learnedBookmarks: sql<number>`(select count(*) from ${bookmarks} where doneAt >= rangeStart and doneAt < rangeEnd)`,
-            breaks: sql<number>`(select count(*) from ${breakLogs} where at >= rangeStart and at < rangeEnd)`,
-        })
-        .from(
-            sql`(
-            with ranges (rangeIndex, rangeStart, rangeEnd, startDay, endDay) as materialized (
-                select key, value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${sql.placeholder("bounds")})
-            )
-            select * from ranges
-        )`,
-        )
+        .select(TOTALS)
+        .from(RANGES)
         .orderBy(sql`rangeIndex`),
 );
 

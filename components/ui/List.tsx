@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { GUTTER, SPACING } from "@/constants/layout";
 
-/** FlashList lays out a new list in batches until the viewport is full. Its default of 2 rows takes up to six passes. */
+/** FlashList lays out a new list in batches until the viewport is full. Its default of 2 rows takes six passes. */
 const BATCH_OPTIONS = { initialDrawBatchSize: 12 };
 
 /** The ItemSeparatorComponent of a list of cards. */
