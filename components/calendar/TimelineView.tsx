@@ -6,7 +6,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { GUTTER, SPACING } from "@/constants/layout";
 import { useCategoriesByDay, useOccurrences } from "@/hooks/useEvents";
 import { isShownAsBar } from "@/utils/calendarViews";
-import { type Occurrence, overlapsRange } from "@/utils/events";
+import { overlapsRange } from "@/utils/events";
 import { getPeriodKey, getPeriodRange } from "@/utils/periods";
 
 import { AllDayRow } from "./AllDayRow";
@@ -15,8 +15,6 @@ import { LABEL_COLUMN_WIDTH } from "./gridMetrics";
 import { HourGrid } from "./HourGrid";
 import { SwipeView } from "./SwipeView";
 import type { CalendarViewProps } from "./viewProps";
-
-const NO_OCCURRENCES: Occurrence[] = [];
 
 function DayPicker({
     filter,
@@ -46,12 +44,14 @@ export function TimelineView({
 }: TimelineViewProps): ReactElement {
     const range = getPeriodRange(period, selectedDay);
     const query = useOccurrences(range, filter);
-    // The grid responds before a week's hundred blocks render. Until then, these can belong to the previous range.
-    const loadedOccurrences = useDeferredValue(query.data ?? NO_OCCURRENCES, NO_OCCURRENCES);
-    const occurrences = loadedOccurrences.filter((occurrence) => overlapsRange(occurrence, range));
+    const pageKey = getPeriodKey(period, selectedDay);
+    // The grid responds before a week's hundred blocks render.
+    const showsBlocks = useDeferredValue(pageKey, "") === pageKey;
+    // The query keeps the occurrences of the previous range until those of the new one have loaded.
+    const occurrences = query.data?.filter((occurrence) => showsBlocks && overlapsRange(occurrence, range)) ?? [];
 
     return (
-        <SwipeView pageKey={getPeriodKey(period, selectedDay)} onStep={onStep} style={styles[period]}>
+        <SwipeView pageKey={pageKey} onStep={onStep} style={styles[period]}>
             {period === "week" ? (
                 <View style={styles.columnHeaders}>
                     <DayGrid range={range} onSelectDay={onSelectDay} />

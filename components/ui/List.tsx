@@ -24,7 +24,10 @@ function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
     return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
 }
 
-/** A virtualized list that fills a Screen or Sheet with `scrolls={false}`, and scrolls from edge to edge. */
+/**
+ * A virtualized list that fills a Screen or Sheet with `scrolls={false}`, and scrolls from edge to edge. `data` must
+ * not change in a deferred render: FlashList updates its layouts during a render, and crashes if React discards it.
+ */
 export function List<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
     return (
         <View style={styles.container}>
