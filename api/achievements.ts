@@ -12,7 +12,7 @@ import {
 import { type DateRange, getDayKey } from "@/utils/periods";
 
 import type { Executor } from "./database/database";
-import { prepareQuery, type Page } from "./database/queries";
+import { type Page, prepareQuery } from "./database/queries";
 import { achievements } from "./database/schema/achievements";
 import type { Services } from "./services";
 

@@ -6,7 +6,7 @@ import { deleteOccurrence, type DeletionTarget, type EventDeletion, restoreDelet
 import { getNextOccurrence, listOccurrences } from "@/api/events/occurrences";
 import { type OccurrenceEdit, saveEvent, saveOccurrence } from "@/api/events/save";
 import type { CategoriesByDay } from "@/utils/categoriesByDay";
-import { getOccurrenceId, type CalendarEvent, type Occurrence, type OccurrenceFilter } from "@/utils/events";
+import { type CalendarEvent, getOccurrenceId, type Occurrence, type OccurrenceFilter } from "@/utils/events";
 import type { DateRange } from "@/utils/periods";
 
 import { createQueryKey, type Resource } from "./queryKeys";

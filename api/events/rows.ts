@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "@/api/database/database";
 import { prepareQuery } from "@/api/database/queries";
 import { events, occurrenceStatuses } from "@/api/database/schema/events";
-import { toEventRow, type EventRow } from "@/utils/eventRows";
+import { type EventRow, toEventRow } from "@/utils/eventRows";
 import type { CalendarEvent, OccurrenceStatusRow } from "@/utils/events";
 
 const EVENT_BATCH_SIZE = 100;

@@ -14,8 +14,8 @@ import {
     type BreakSettings,
     createDefaultBreakSettings,
     type Exercise,
-    type PlannedBreak,
     planBreaks,
+    type PlannedBreak,
     rotateExercise,
 } from "@/utils/microBreaks";
 import { type DateRange, getPeriodRange, shiftPeriod } from "@/utils/periods";

@@ -1,7 +1,7 @@
 import { and } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
-import { prepareQuery, isInBoundRange, toRangeValues } from "@/api/database/queries";
+import { isInBoundRange, prepareQuery, toRangeValues } from "@/api/database/queries";
 import { IS_FINISHED_SESSION, pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
 import type { Services } from "@/api/services";
 import type { DateRange } from "@/utils/periods";

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, sql } from "drizzle-orm";
 
 import type { Executor } from "@/api/database/database";
-import { isInBoundRange, prepareQuery, toRangeValues, type Page } from "@/api/database/queries";
+import { isInBoundRange, type Page, prepareQuery, toRangeValues } from "@/api/database/queries";
 import { IS_FINISHED_SESSION, pomodoroSessions } from "@/api/database/schema/pomodoroSessions";
 import { writeAndReconcile } from "@/api/notifications/reconcile";
 import type { Services } from "@/api/services";

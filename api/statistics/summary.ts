@@ -10,10 +10,10 @@ import type { Services } from "@/api/services";
 import { calculateTaskCompletion, calculateWorkLifeBalance } from "@/utils/eventStatistics";
 import { type DateRange, getDayKey, getPeriodRange, type Period, shiftPeriod } from "@/utils/periods";
 import {
-    type MilestoneStatistics,
     type Comparison,
     type EventStatistics,
     type MeetingCostComparison,
+    type MilestoneStatistics,
     splitIntoDays,
     splitIntoHours,
     type Statistics,

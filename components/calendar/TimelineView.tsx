@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Divider } from "@/components/ui/Divider";

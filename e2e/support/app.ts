@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type FileChooser, type Page } from "@playwright/test";
+import { expect, type FileChooser, type Page, test as baseTest } from "@playwright/test";
 
 import { I18N_INSTANCES } from "@/utils/i18n";
 

@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
 
-import { DAYS_PER_WEEK, DAY_MS, SECOND_MS } from "@/constants/time";
+import { DAY_MS, DAYS_PER_WEEK, SECOND_MS } from "@/constants/time";
 import type { EventTimes } from "@/utils/events";
 import { formatEventTime } from "@/utils/eventTimes";
 import { formatRuleTime } from "@/utils/recurrenceRule";

@@ -2,7 +2,7 @@
 import windowsZones from "@/assets/data/windowsZones.json";
 import { SECOND_MS } from "@/constants/time";
 import { isValidTimeZone } from "@/utils/timeZones";
-import { getFixedZone, listQuarterInstants, findZoneWithOffsets } from "@/utils/zoneOffsets";
+import { findZoneWithOffsets, getFixedZone, listQuarterInstants } from "@/utils/zoneOffsets";
 
 import { getDefinedOffset, type ZoneDefinition } from "./zoneDefinitions";
 
