@@ -59,9 +59,9 @@ export function DayGrid({
             </Row>
             {weeks.map((dayKeys, weekIndex) => (
                 <Row key={weekIndex}>
-                    {dayKeys.map((dayKey, weekdayIndex) => (
+                    {dayKeys.map((dayKey) => (
                         <DayCell
-                            key={weekdayIndex}
+                            key={dayKey}
                             dayKey={dayKey}
                             categories={categoriesByDay?.[dayKey]}
                             categoryLabels={categoryLabels}
