@@ -8,7 +8,9 @@ test("a finished bookmark counts in this week's statistics", async ({ app, page 
     await app.fillFields({ Title: "Pivot tables", "Link (optional)": "example.com/page" });
     await app.pressButton("Save");
     await app.getControl("checkbox", "Pivot tables").click();
-    await expect(app.getControl("checkbox", "Pivot tables")).toBeChecked();
+    // The checkbox changes before the write finishes, whereas this tab shows stored data.
+    await app.getControl("tab", "Stats").click();
+    await expect(app.getText("100%").first()).toBeVisible();
 
     await app.openRoute("/statistics");
     await app.getControl("heading", "Focus").hover();
